@@ -1,0 +1,25 @@
+"""Dependencies that hand the application's resources to routes."""
+
+from collections.abc import Iterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.orm import Session
+
+from rostrum.core.settings import Settings
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+def open_session(connection: HTTPConnection) -> Iterator[Session]:
+    """Yield a session. Routes commit explicitly; uncommitted work is rolled back."""
+    with Session(connection.app.state.engine, expire_on_commit=False) as session:
+        yield session
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]

@@ -1,0 +1,39 @@
+"""Converts every error to a `{code, message}` response."""
+
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from rostrum.core.errors import RostrumError
+
+
+def build_error_response(status_code: int, code: str, message: str) -> JSONResponse:
+    return JSONResponse({"code": code, "message": message}, status_code)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(RostrumError)
+    async def handle_rostrum_error(_: Request, error: RostrumError) -> JSONResponse:
+        return build_error_response(error.status_code, error.code, error.message)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        # The input is omitted because it can be a password.
+        detail = error.errors()[0]
+        location = ".".join(str(part) for part in detail["loc"])
+        return build_error_response(422, "invalid_value", f"{location!a}: {detail['msg']}")
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        status = HTTPStatus(error.status_code)
+        code = "request_too_large" if status == 413 else status.name.lower()
+        return build_error_response(status, code, error.detail)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
+        cause = type(error.orig).__name__
+        return build_error_response(503, "database_unavailable", f"database error: {cause}")

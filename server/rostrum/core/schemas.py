@@ -1,0 +1,57 @@
+"""The base schema and the field types shared by all features."""
+
+from datetime import UTC, date, datetime
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import (
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+
+
+class ApiSchema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class ErrorResponse(ApiSchema):
+    code: str
+    message: str
+
+
+def format_instant(instant: datetime) -> str:
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+def constrain_text(*, min_length: int, max_length: int) -> StringConstraints:
+    """Return constraints for trimmed text without NUL, which PostgreSQL cannot store."""
+    return StringConstraints(
+        strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=r"^[^\x00]*$"
+    )
+
+
+ShortName = Annotated[str, constrain_text(min_length=1, max_length=60)]
+Name = Annotated[str, constrain_text(min_length=1, max_length=120)]
+ShortText = Annotated[str, constrain_text(min_length=0, max_length=120)]
+LongText = Annotated[str, constrain_text(min_length=0, max_length=5000)]
+CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
+FilePath = Annotated[
+    str, StringConstraints(pattern=r"^files/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")
+]
+Money = Annotated[Decimal, Field(ge=0, max_digits=11, decimal_places=2)]
+CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2999, 12, 31))]
+Instant = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1900, 1, 1, tzinfo=UTC), le=datetime(9000, 1, 1, tzinfo=UTC)),
+    PlainSerializer(format_instant, when_used="json"),
+]
