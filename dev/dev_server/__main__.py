@@ -1,0 +1,53 @@
+"""Command line: `python -m dev_server [--database-suffix SUFFIX] {migrate,api}`."""
+
+import argparse
+import sys
+from pathlib import Path
+
+import uvicorn
+from sqlalchemy import make_url
+from sqlalchemy.exc import DBAPIError
+
+from dev_server.app import create_development_app
+from dev_server.databases import prepare_database
+from dev_server.settings import build_settings
+from rostrum.core.settings import Settings
+
+
+def run_migrations(settings: Settings, arguments: argparse.Namespace) -> None:
+    try:
+        prepare_database(settings.database_url, reset=arguments.reset)
+    except DBAPIError as error:
+        cause = str(error.orig).splitlines()[0]
+        sys.exit(
+            f"Cannot prepare {make_url(settings.database_url)} ({cause}). "
+            "Start PostgreSQL, or set DATABASE_URL to a role that may create databases."
+        )
+
+
+def run_api(settings: Settings, arguments: argparse.Namespace) -> None:
+    app = create_development_app(settings, preview_directory=arguments.preview_directory)
+    uvicorn.run(app, host=arguments.host, port=arguments.port, log_level=arguments.log_level)
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="dev_server")
+    parser.add_argument("--database-suffix", default="", help="appended to the database name")
+    commands = parser.add_subparsers(required=True)
+
+    migrate_command = commands.add_parser("migrate", help="create and migrate the database")
+    migrate_command.add_argument("--reset", action="store_true", help="drop the database first")
+    migrate_command.set_defaults(run_command=run_migrations)
+
+    api_command = commands.add_parser("api", help="serve the API")
+    api_command.add_argument("--host", default="127.0.0.1")
+    api_command.add_argument("--port", type=int, default=8000)
+    api_command.add_argument("--log-level", default="info")
+    api_command.add_argument("--preview-directory", type=Path, help="exported preview to serve")
+    api_command.set_defaults(run_command=run_api)
+    return parser.parse_args()
+
+
+if __name__ == "__main__":
+    parsed_arguments = parse_arguments()
+    parsed_arguments.run_command(build_settings(parsed_arguments.database_suffix), parsed_arguments)

@@ -1,0 +1,20 @@
+"""All routes of the API."""
+
+from fastapi import APIRouter
+
+from rostrum import health
+from rostrum.auth.router import router as auth_router
+from rostrum.core.schemas import ErrorResponse
+from rostrum.files.router import router as files_router
+from rostrum.live.router import router as live_router
+from rostrum.sync.router import router as sync_router
+
+API_TITLE = "Rostrum API"
+API_VERSION = "1.0.0"
+
+router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
+router.include_router(health.router)
+router.include_router(auth_router)
+router.include_router(sync_router)
+router.include_router(live_router)
+router.include_router(files_router)

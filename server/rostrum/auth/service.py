@@ -1,0 +1,52 @@
+"""Registration and password verification."""
+
+from uuid import uuid4
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session
+
+from rostrum.auth.passwords import hash_password, verify_password
+from rostrum.core.errors import AuthenticationError, ConflictError
+from rostrum.models.accounts import Credential, User
+from rostrum.models.sync import Scope
+from rostrum.sync.batch import RecordBatch
+from rostrum.sync.records.accounts import UserRecord
+from rostrum.sync.scopes import build_scope_id
+from rostrum.sync.tables import USERS
+
+
+def register_user(
+    session: Session, *, email: str, password: str, display_name: str, currency: str
+) -> UserRecord:
+    password_hash = hash_password(password)
+    user_id = uuid4()
+    scope_id = build_scope_id("user", user_id)
+    session.add(Scope(id=scope_id))
+    batch = RecordBatch(session, [scope_id])
+    user = UserRecord.model_validate(
+        {
+            "id": user_id,
+            "createdAt": batch.current_time,
+            "updatedAt": batch.current_time,
+            "email": email,
+            "displayName": display_name,
+            "currency": currency,
+        }
+    )
+    batch.write_row(USERS, {**vars(user), "scope_id": scope_id})
+    try:
+        batch.flush()
+    except IntegrityError as error:
+        raise ConflictError("email_taken", "email is already registered") from error
+    session.add(Credential(user_id=user_id, password_hash=password_hash))
+    return user
+
+
+def authenticate_user(session: Session, *, email: str, password: str) -> UserRecord:
+    query = select(User).where(User.email == email, User.deletion_requested_at.is_(None))
+    user = session.scalar(query)
+    password_hash = session.get_one(Credential, user.id).password_hash if user else None
+    if not verify_password(password, password_hash):
+        raise AuthenticationError("invalid_credentials", "email or password is incorrect")
+    return UserRecord.model_validate(user, from_attributes=True, by_name=True)

@@ -1,0 +1,106 @@
+"""Builds one page of changes.
+
+PostgreSQL serializes the records, and this module only joins the fragments: creating Python
+objects for the rows would take several times as long.
+"""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Executable, Text, bindparam, cast, func, select
+from sqlalchemy.orm import Session
+
+from rostrum.core.clock import get_current_time
+from rostrum.models.base import SyncedModel
+from rostrum.models.sync import Scope, Tombstone
+from rostrum.sync.cursor import Cursor, decode_cursor, encode_cursor
+from rostrum.sync.record_json import build_record_columns
+from rostrum.sync.schemas import PullMetadata
+from rostrum.sync.scopes import get_data_epoch, get_readable_scope_ids, parse_scope_id
+from rostrum.sync.tables import SYNCED_TABLES
+
+VERSIONS_PER_PAGE = 5000
+DELETIONS_KEY = "deletions"
+
+
+def aggregate_page_rows(
+    model: type[SyncedModel] | type[Tombstone], columns: Sequence[ColumnElement[Any]]
+) -> ColumnElement[Any]:
+    """Return a subquery that yields the page's rows as comma-separated JSON objects."""
+    rows = (
+        select(*columns)
+        .where(
+            model.scope_id == bindparam("scope_id"),
+            model.version > bindparam("start_version"),
+            model.version <= bindparam("end_version"),
+        )
+        .order_by(model.version)
+        .subquery()
+    )
+    row_json = cast(func.row_to_json(rows.table_valued()), Text)
+    return select(func.aggregate_strings(row_json, ",")).scalar_subquery()
+
+
+@cache
+def build_page_query(scope_kind: str) -> Executable:
+    """Return a query with one column per table of `scope_kind` and one for deletions."""
+    deletion_columns: list[ColumnElement[Any]] = [
+        Tombstone.table_name.label("table"),
+        Tombstone.record_id.label("id"),
+        Tombstone.parent_id.label("parentId"),
+    ]
+    return select(
+        aggregate_page_rows(Tombstone, deletion_columns).label(DELETIONS_KEY),
+        *(
+            aggregate_page_rows(table.model, build_record_columns(table)).label(table.name)
+            for table in SYNCED_TABLES
+            if table.scope_kind == scope_kind
+        ),
+    )
+
+
+def serialize_page(metadata: PullMetadata, fragments: defaultdict[str, list[str]]) -> str:
+    def format_member(key: str) -> str:
+        return f'"{key}":[{",".join(fragments[key])}]'
+
+    records = ",".join(format_member(table.name) for table in SYNCED_TABLES)
+    metadata_members = metadata.model_dump_json().removeprefix("{").removesuffix("}")
+    return f'{{{metadata_members},"records":{{{records}}},{format_member(DELETIONS_KEY)}}}'
+
+
+def pull_page(session: Session, *, user_id: UUID, since: str | None) -> str:
+    """Return a `PullResponse` as JSON text. `session` must not have begun a transaction."""
+    cursor = decode_cursor(since) if since else None
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    epoch = get_data_epoch(session)
+    start_versions = cursor.versions if cursor and cursor.epoch == epoch else {}
+    scope_ids = get_readable_scope_ids(session, user_id=user_id)
+    scopes = session.execute(select(Scope.id, Scope.version).where(Scope.id.in_(scope_ids))).all()
+
+    fragments: defaultdict[str, list[str]] = defaultdict(list)
+    end_versions: dict[str, int] = {}
+    for scope in scopes:
+        start_version = start_versions.get(scope.id, 0)
+        end_version = end_versions[scope.id] = min(scope.version, start_version + VERSIONS_PER_PAGE)
+        if end_version <= start_version:
+            continue
+        scope_kind, _ = parse_scope_id(scope.id)
+        bounds = {"scope_id": scope.id, "start_version": start_version, "end_version": end_version}
+        page = session.execute(build_page_query(scope_kind), bounds).mappings().one()
+        for key, fragment in page.items():
+            if fragment is not None:
+                fragments[key].append(fragment)
+
+    remaining_count = sum(scope.version - end_versions[scope.id] for scope in scopes)
+    metadata = PullMetadata(
+        scopes=sorted(scope_ids),
+        epoch=epoch,
+        cursor=encode_cursor(Cursor(epoch=epoch, versions=end_versions)),
+        has_more=remaining_count > 0,
+        remaining_count=remaining_count,
+        server_time=get_current_time(),
+    )
+    return serialize_page(metadata, fragments)

@@ -1,0 +1,151 @@
+"""Applies pushed changes in order, each with its own result."""
+
+from collections.abc import Sequence
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from rostrum.core.errors import ForbiddenError, NotFoundError, RostrumError
+from rostrum.models.sync import IdempotencyKey
+from rostrum.sync.batch import RecordBatch
+from rostrum.sync.changes import Change, parse_change
+from rostrum.sync.declarations import Row
+from rostrum.sync.merge import build_inserted_row, build_updated_row
+from rostrum.sync.references import ReferenceResolver
+from rostrum.sync.schemas import ChangeResult, PendingChange
+from rostrum.sync.scopes import (
+    build_scope_id,
+    get_readable_scope_ids,
+    get_roles_by_club_id,
+    list_scope_ids,
+)
+from rostrum.sync.table_writers import write_pushed_row
+from rostrum.sync.tables import USERS
+from rostrum.sync.write_rules import WriteRequest
+
+Status = Literal["applied", "superseded"]
+
+
+class ChangeProcessor:
+    """Holds the locks, roles and rows of one push."""
+
+    def __init__(self, session: Session, user_id: UUID, changes: Sequence[Change]) -> None:
+        self._user_id = user_id
+        self._user_scope_id = build_scope_id("user", user_id)
+        # A change to `users` can rename the user's memberships.
+        if any(change.club_id or change.table is USERS for change in changes):
+            self.batch = RecordBatch(session, get_readable_scope_ids(session, user_id=user_id))
+            # Read under the lock, so that a concurrent role change is ordered before or after.
+            self._roles_by_club_id = get_roles_by_club_id(session, user_id=user_id)
+        else:
+            self.batch = RecordBatch(session, [self._user_scope_id])
+            self._roles_by_club_id = {}
+        readable_scope_ids = list_scope_ids(user_id, self._roles_by_club_id)
+        self._writable_scope_ids = set(filter(self.batch.has_scope, readable_scope_ids))
+        self._references = ReferenceResolver(self.batch, changes)
+        self._applied_change_ids = self._get_applied_change_ids(changes)
+
+    def apply_change(self, change: Change) -> Status:
+        """Apply `change` to the batch, or raise a RostrumError and leave the batch unchanged."""
+        scope_id = self._get_scope_id(change)
+        if self.batch.has_tombstone(change.table, scope_id, change.record_id):
+            return "applied" if change.operation == "delete" else "superseded"
+        if change.operation == "update" and change.id in self._applied_change_ids:
+            return "applied"
+
+        row = self.batch.get_row(change.table, change.record_id) or {}
+        self._authorize_change(change, scope_id, row)
+        if change.operation == "insert":
+            return self._apply_insert(change, scope_id, row)
+        if change.operation == "update":
+            return self._apply_update(change, row)
+        return self._apply_delete(change, scope_id, row)
+
+    def _apply_insert(self, change: Change, scope_id: str, row: Row) -> Status:
+        if not row:
+            now = self.batch.current_time
+            new_row = build_inserted_row(change, scope_id=scope_id, user_id=self._user_id, now=now)
+            self._references.resolve_row(change.table, new_row, row)
+            write_pushed_row(self.batch, change.table, new_row)
+        return "applied"
+
+    def _apply_update(self, change: Change, row: Row) -> Status:
+        if not row:
+            message = f"{change.table.name} {change.record_id} does not exist"
+            raise NotFoundError("record_not_found", message)
+        new_row = build_updated_row(change, row, now=self.batch.current_time)
+        if new_row is None:
+            return "superseded"
+        self._references.resolve_row(change.table, new_row, row)
+        write_pushed_row(self.batch, change.table, new_row)
+        self._applied_change_ids.add(change.id)
+        self.batch.session.add(IdempotencyKey(user_id=self._user_id, change_id=change.id))
+        return "applied"
+
+    def _apply_delete(self, change: Change, scope_id: str, row: Row) -> Status:
+        if row:
+            self._references.release_row(change.table, row)
+            self.batch.delete_row(change.table, row)
+        else:
+            # The tombstone supersedes an insert of this record that is still in transit.
+            self.batch.write_tombstone(change.table, {"id": change.record_id, "scope_id": scope_id})
+        return "applied"
+
+    def _get_scope_id(self, change: Change) -> str:
+        scope_id = self._user_scope_id
+        if change.club_id:
+            scope_id = build_scope_id(change.table.scope_kind, change.club_id)
+        if scope_id not in self._writable_scope_ids:
+            raise ForbiddenError("forbidden", f"user has no access to scope {scope_id}")
+        return scope_id
+
+    def _authorize_change(self, change: Change, scope_id: str, row: Row) -> None:
+        request = WriteRequest(
+            operation=change.operation,
+            user_id=self._user_id,
+            role=self._roles_by_club_id[change.club_id] if change.club_id else None,
+            row=row,
+            field_names=change.get_updated_field_names(),
+        )
+        is_in_other_scope = bool(row) and row["scope_id"] != scope_id
+        if is_in_other_scope or not change.table.write_rule(request):
+            message = f"user may not {change.operation} {change.table.name} {change.record_id}"
+            raise ForbiddenError("forbidden", message)
+
+    def _get_applied_change_ids(self, changes: Sequence[Change]) -> set[str]:
+        update_ids = [change.id for change in changes if change.operation == "update"]
+        if not update_ids:
+            return set()
+        query = select(IdempotencyKey.change_id).where(
+            IdempotencyKey.user_id == self._user_id, IdempotencyKey.change_id.in_(update_ids)
+        )
+        return set(self.batch.session.scalars(query))
+
+
+def build_rejection(change_id: str, error: RostrumError) -> ChangeResult:
+    return {"id": change_id, "status": "rejected", "code": error.code, "message": error.message}
+
+
+def push_changes(
+    session: Session, *, user_id: UUID, pending_changes: Sequence[PendingChange]
+) -> list[ChangeResult]:
+    """Return one result per change, in the order of `pending_changes`."""
+    changes_by_index: dict[int, Change] = {}
+    results_by_index: dict[int, ChangeResult] = {}
+    for index, pending_change in enumerate(pending_changes):
+        try:
+            changes_by_index[index] = parse_change(pending_change)
+        except RostrumError as error:
+            results_by_index[index] = build_rejection(pending_change["id"], error)
+
+    processor = ChangeProcessor(session, user_id, list(changes_by_index.values()))
+    for index, change in changes_by_index.items():
+        try:
+            results_by_index[index] = {"id": change.id, "status": processor.apply_change(change)}
+        except RostrumError as error:
+            results_by_index[index] = build_rejection(change.id, error)
+    processor.batch.flush()
+
+    return [results_by_index[index] for index in range(len(pending_changes))]

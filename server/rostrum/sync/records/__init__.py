@@ -1,0 +1,1 @@
+"""One schema per synced table. Push validates against it, and pull returns its fields."""

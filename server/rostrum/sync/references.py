@@ -1,0 +1,88 @@
+"""Checks the records and files that a pushed row refers to."""
+
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from rostrum.core.database import match_any_id
+from rostrum.core.errors import ConflictError, NotFoundError
+from rostrum.files.service import mark_file_referenced
+from rostrum.sync.batch import RecordBatch
+from rostrum.sync.changes import Change
+from rostrum.sync.declarations import Reference, Row, SyncedTable
+
+
+def collect_target_ids(changes: Sequence[Change], field_name: str) -> set[UUID]:
+    """Return the well-formed ids in `field_name`. Validation rejects the others later."""
+    values = (change.payload.get(field_name) for change in changes)
+    target_ids = set()
+    for value in {value for value in values if isinstance(value, str)}:
+        with suppress(ValueError):
+            target_ids.add(UUID(value))
+    return target_ids
+
+
+class ReferenceResolver:
+    """Loads the rows that `changes` touch or refer to with one query per table and reference."""
+
+    def __init__(self, batch: RecordBatch, changes: Sequence[Change]) -> None:
+        self._batch = batch
+        self._child_counts: defaultdict[Reference, Counter[UUID]] = defaultdict(Counter)
+        for table in {change.table for change in changes}:
+            table_changes = [change for change in changes if change.table is table]
+            batch.load_rows(table, (change.record_id for change in table_changes))
+            for reference in table.references:
+                field_name = table.field_names_by_column[reference.column]
+                target_ids = collect_target_ids(table_changes, field_name)
+                batch.load_rows(reference.target, target_ids)
+                if reference.max_child_count is not None:
+                    self._load_child_counts(table, reference, target_ids)
+
+    def resolve_row(self, table: SyncedTable, row: Row, previous_row: Row) -> None:
+        """Check the references that differ from `previous_row`, which is empty for an insert.
+
+        A reference to a deleted record that is not a parent is set to None in `row`.
+        """
+        for reference in table.references:
+            if row[reference.column] not in (None, previous_row.get(reference.column)):
+                self._resolve_reference(reference, row)
+        for path in table.get_file_paths(row):
+            mark_file_referenced(self._batch.session, path=path, scope_id=row["scope_id"])
+
+    def release_row(self, table: SyncedTable, row: Row) -> None:
+        """Remove a deleted row from the child count of its parent."""
+        for reference in table.references:
+            self._child_counts[reference][row[reference.column]] -= 1
+
+    def _resolve_reference(self, reference: Reference, row: Row) -> None:
+        target, target_id = reference.target, row[reference.column]
+        target_row = self._batch.get_row(target, target_id)
+        if target_row is not None and target_row["scope_id"] == row["scope_id"]:
+            self._count_child(reference, target_id)
+        elif not self._batch.has_tombstone(target, row["scope_id"], target_id):
+            raise NotFoundError("reference_not_found", f"{target.name} {target_id} does not exist")
+        elif reference.is_parent:
+            raise ConflictError("parent_deleted", f"{target.name} {target_id} is deleted")
+        else:
+            row[reference.column] = None
+
+    def _count_child(self, reference: Reference, parent_id: UUID) -> None:
+        if reference.max_child_count is None:
+            return
+        counts = self._child_counts[reference]
+        if counts[parent_id] >= reference.max_child_count:
+            parent = f"{reference.target.name} {parent_id}"
+            message = f"{parent} has the maximum of {reference.max_child_count} child records"
+            raise ConflictError("child_limit_exceeded", message)
+        counts[parent_id] += 1
+
+    def _load_child_counts(
+        self, table: SyncedTable, reference: Reference, parent_ids: set[UUID]
+    ) -> None:
+        column = table.sql_table.c[reference.column]
+        query = select(column, func.count()).where(match_any_id(column, parent_ids))
+        for parent_id, child_count in self._batch.session.execute(query.group_by(column)):
+            self._child_counts[reference][parent_id] = child_count

@@ -1,0 +1,26 @@
+from fastapi import Response
+
+from rostrum.auth.dependencies import CurrentIdentity, create_authenticated_router
+from rostrum.core.clock import get_current_time
+from rostrum.core.dependencies import DatabaseSession
+from rostrum.sync import pull, push
+from rostrum.sync.schemas import PullResponse, PushRequest, PushResponse
+
+router = create_authenticated_router(prefix="/sync", tag="sync")
+
+
+@router.post("/push")
+def push_changes(
+    body: PushRequest, identity: CurrentIdentity, session: DatabaseSession
+) -> PushResponse:
+    results = push.push_changes(session, user_id=identity.user_id, pending_changes=body.changes)
+    session.commit()
+    return PushResponse(results=results, server_time=get_current_time())
+
+
+@router.get("/pull", response_model=PullResponse)
+def pull_changes(
+    identity: CurrentIdentity, session: DatabaseSession, since: str | None = None
+) -> Response:
+    page_json = pull.pull_page(session, user_id=identity.user_id, since=since)
+    return Response(page_json, media_type="application/json")

@@ -1,0 +1,54 @@
+"""Writers for the tables whose invariants span more than one row."""
+
+from collections.abc import Callable
+from uuid import uuid4
+
+from rostrum.sync.batch import RecordBatch
+from rostrum.sync.declarations import Row, SyncedTable
+from rostrum.sync.tables import CLUB_TASKS, GEAR_ITEMS, MEMBERSHIPS, RSVPS, USERS
+
+
+def write_user(batch: RecordBatch, row: Row) -> None:
+    """Copy the display name to the user's memberships, which other members read."""
+    batch.write_row(USERS, row)
+    for membership in batch.find_rows(MEMBERSHIPS, user_id=row["id"]):
+        is_outdated = membership["display_name"] != row["display_name"]
+        if is_outdated and batch.has_scope(membership["scope_id"]):
+            batch.write_row(MEMBERSHIPS, {**membership, "display_name": row["display_name"]})
+
+
+def write_gear_item(batch: RecordBatch, row: Row) -> None:
+    """Give the item a new code when another item of the same owner already has its code."""
+    items = batch.find_rows(GEAR_ITEMS, owner_id=row["owner_id"], code=row["code"])
+    is_duplicate = any(item["id"] != row["id"] for item in items)
+    batch.write_row(GEAR_ITEMS, {**row, "code": f"rcm:{uuid4()}"} if is_duplicate else row)
+
+
+def write_rsvp(batch: RecordBatch, row: Row) -> None:
+    """Keep only the latest answer when several devices of one member answer an event."""
+    batch.write_row(RSVPS, row)
+    rsvps = batch.find_rows(RSVPS, club_event_id=row["club_event_id"], user_id=row["user_id"])
+    rsvps.sort(key=lambda rsvp: (rsvp["updated_at"], rsvp["id"] == row["id"]))
+    for outdated_rsvp in rsvps[:-1]:
+        batch.delete_row(RSVPS, outdated_rsvp)
+
+
+def write_club_task(batch: RecordBatch, row: Row) -> None:
+    """Unassign the task when its assignee is not a current member."""
+    is_member = batch.find_rows(MEMBERSHIPS, club_id=row["club_id"], user_id=row["assignee_id"])
+    batch.write_row(CLUB_TASKS, row if is_member else {**row, "assignee_id": None})
+
+
+TABLE_WRITERS: dict[SyncedTable, Callable[[RecordBatch, Row], None]] = {
+    USERS: write_user,
+    GEAR_ITEMS: write_gear_item,
+    RSVPS: write_rsvp,
+    CLUB_TASKS: write_club_task,
+}
+
+
+def write_pushed_row(batch: RecordBatch, table: SyncedTable, row: Row) -> None:
+    if table in TABLE_WRITERS:
+        TABLE_WRITERS[table](batch, row)
+    else:
+        batch.write_row(table, row)

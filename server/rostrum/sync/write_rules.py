@@ -1,0 +1,57 @@
+"""Write rules: what a reader of a record's scope may change through push."""
+
+from collections.abc import Callable, Mapping, Set
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+
+@dataclass(slots=True)
+class WriteRequest:
+    operation: str
+    user_id: UUID
+    # The user's role in the record's club; None in a user scope.
+    role: str | None
+    # The stored row; empty when the record does not exist.
+    row: Mapping[str, Any]
+    # The camelCase fields that an update changes; empty for an insert or a delete.
+    field_names: Set[str]
+
+
+WriteRule = Callable[[WriteRequest], bool]
+
+
+def allow_readers(_: WriteRequest) -> bool:
+    return True
+
+
+def deny_all(_: WriteRequest) -> bool:
+    return False
+
+
+def allow_updates(request: WriteRequest) -> bool:
+    return request.operation == "update"
+
+
+def allow_admins(request: WriteRequest) -> bool:
+    return request.role == "admin"
+
+
+def allow_admin_updates(request: WriteRequest) -> bool:
+    return allow_admins(request) and allow_updates(request)
+
+
+def allow_own_rsvp(request: WriteRequest) -> bool:
+    is_own = request.row.get("user_id") == request.user_id
+    return request.operation == "insert" or (allow_updates(request) and is_own)
+
+
+def allow_admins_and_assignee_status(request: WriteRequest) -> bool:
+    is_assignee = request.row.get("assignee_id") == request.user_id
+    is_status_update = allow_updates(request) and request.field_names <= {"status"}
+    return allow_admins(request) or (is_assignee and is_status_update)
+
+
+def allow_author_and_admin_deletes(request: WriteRequest) -> bool:
+    is_author = request.operation == "insert" or request.row.get("author_id") == request.user_id
+    return is_author or (request.operation == "delete" and allow_admins(request))

@@ -1,0 +1,48 @@
+"""Fixtures. Tests share one database and are isolated by registering their own users."""
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy.orm import Session
+
+from dev_server.databases import prepare_database
+from dev_server.settings import build_settings
+from rostrum.auth import passwords
+from rostrum.main import create_app
+from tests.support.api_user import register_user
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _use_minimum_bcrypt_cost():
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
+        yield
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    settings = build_settings("_pytest")
+    settings.file_directory = tmp_path_factory.mktemp("files")
+    prepare_database(settings.database_url, reset=True)
+    return settings
+
+
+@pytest.fixture(scope="session")
+def client(settings):
+    with TestClient(create_app(settings), base_url="https://testserver") as client:
+        yield client
+
+
+@pytest.fixture
+def session(client):
+    with Session(client.app.state.engine) as session:
+        yield session
+
+
+@pytest.fixture
+def user(client):
+    return register_user(client)
+
+
+@pytest.fixture
+def other_user(client):
+    return register_user(client)
