@@ -1,0 +1,109 @@
+import { create as createAxios } from 'axios';
+
+import CodedError from '../utils/CodedError';
+
+const CREDENTIALS_KEY = 'rostrum.v1.credentials';
+const REQUEST_TIMEOUT_MS = 30_000;
+const TIMEOUT_ERROR_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
+const convertError = ({ response, code, message }) => {
+  if (!response) {
+    return new CodedError(TIMEOUT_ERROR_CODES.includes(code) ? 'timeout' : 'unreachable', message);
+  }
+  const { data, status } = response;
+  return new CodedError(data?.code ?? 'server_error', data?.message ?? message, { status });
+};
+
+/**
+ * Creates the HTTP client, which owns the tokens. Requests take an axios config, resolve to the
+ * response body, and reject with a CodedError that has a `status` when the server answered.
+ */
+export const createApiClient = ({ baseUrl, secureStore, adapter }) => {
+  const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+  // One object per sign-in. A request keeps the one it started with, so it is never repeated
+  // with the token of a user who signed in later.
+  let activeSession = null;
+  let handleSessionEnd = null;
+
+  const sendPublicRequest = async (config) => {
+    try {
+      return (await http.request(config)).data;
+    } catch (error) {
+      throw convertError(error);
+    }
+  };
+
+  const storeCredentials = (credentials) =>
+    secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+
+  const refreshTokens = async (session) => {
+    try {
+      const data = { refreshToken: session.credentials.refreshToken };
+      const tokens = await sendPublicRequest({ method: 'post', url: '/auth/refresh', data });
+      const credentials = { ...session.credentials, ...tokens };
+      // Stored before use: the server revokes the session when an outdated token is presented.
+      if (session === activeSession) await storeCredentials(credentials);
+      session.credentials = credentials;
+    } catch (error) {
+      if (error.status === 401 && session === activeSession) handleSessionEnd?.(error.code);
+      throw error;
+    } finally {
+      session.pendingRefresh = null;
+    }
+  };
+
+  /** Calls `send` with the access token, and once more after a refresh if it rejects with 401. */
+  const callWithAccessToken = async (send) => {
+    const session = activeSession;
+    if (!session) throw new CodedError('session_revoked', 'no user is signed in', { status: 401 });
+    const { credentials } = session;
+    try {
+      return await send(credentials.accessToken);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+    }
+    if (session.credentials === credentials) {
+      session.pendingRefresh ??= refreshTokens(session);
+      await session.pendingRefresh;
+    }
+    return send(session.credentials.accessToken);
+  };
+
+  return {
+    baseUrl,
+    sendPublicRequest,
+    callWithAccessToken,
+
+    sendRequest: (config) =>
+      callWithAccessToken((accessToken) =>
+        sendPublicRequest({
+          ...config,
+          headers: { ...config.headers, Authorization: `Bearer ${accessToken}` },
+        }),
+      ),
+
+    /** Returns `{userId, accessToken, refreshToken}`, or null when no user is signed in. */
+    getCredentials: () => activeSession?.credentials ?? null,
+
+    loadCredentials: async () => {
+      const credentials = JSON.parse(await secureStore.getItem(CREDENTIALS_KEY));
+      activeSession = credentials && { credentials };
+      return credentials;
+    },
+
+    saveCredentials: async (credentials) => {
+      await storeCredentials(credentials);
+      activeSession = { credentials };
+    },
+
+    clearCredentials: async () => {
+      activeSession = null;
+      await secureStore.removeItem(CREDENTIALS_KEY);
+    },
+
+    /** `listener` receives the error code when the server refuses a refresh. */
+    setSessionEndListener: (listener) => {
+      handleSessionEnd = listener;
+    },
+  };
+};

@@ -1,0 +1,25 @@
+import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+const connectivity = {
+  /** Calls `listener` when the network changes or the app returns to the foreground. */
+  subscribe: (listener) => {
+    let previousNetwork = null;
+    // NetInfo also reports changes of signal strength, which need no reconnection.
+    const removeNetworkListener = addNetworkListener(({ type, isInternetReachable }) => {
+      const network = `${type}:${isInternetReachable}`;
+      if (network !== previousNetwork) listener();
+      previousNetwork = network;
+    });
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') listener();
+    });
+
+    return () => {
+      removeNetworkListener();
+      appStateSubscription.remove();
+    };
+  },
+};
+
+export default connectivity;

@@ -1,0 +1,7 @@
+import { printAsync } from 'expo-print';
+
+const printing = {
+  printHtml: (html) => printAsync({ html }),
+};
+
+export default printing;

@@ -1,0 +1,34 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { selectRecord } from '../records/recordSelectors';
+
+// Shown until the user's record is pulled again after its stored copy was unreadable.
+const FALLBACK_USER = { themePref: 'system', units: 'metric', currency: 'USD' };
+
+const initialState = {
+  // starting, startupFailed, signedOut or signedIn.
+  status: 'starting',
+  userId: null,
+  deviceId: null,
+  // The server's reason for ending the previous session.
+  errorCode: null,
+};
+
+const authSlice = createSlice({
+  name: 'auth',
+  initialState,
+  reducers: {
+    signedIn: (_, { payload }) => ({ ...initialState, ...payload, status: 'signedIn' }),
+    signedOut: (_, { payload }) => ({ ...initialState, ...payload, status: 'signedOut' }),
+    startupFailed: () => ({ ...initialState, status: 'startupFailed' }),
+  },
+});
+
+export const { signedIn, signedOut, startupFailed } = authSlice.actions;
+
+export const selectAuth = (state) => state.auth;
+
+export const selectUser = (state) =>
+  selectRecord(state, 'users', state.auth.userId) ?? FALLBACK_USER;
+
+export default authSlice.reducer;

@@ -1,0 +1,50 @@
+// After the server is restored from a backup, the phone may hold records that the server lost.
+import { TABLE_NAMES, TABLES } from '../../constants/tables';
+import { pickChangedFields } from '../../utils/objects';
+import {
+  assignSequences,
+  buildQueuedChanges,
+  listFilePaths,
+  resetChangeStatus,
+} from '../records/queuedChanges';
+import { getParentId, listRecords } from '../records/recordTables';
+
+const buildRecoveryChanges = ({ table, record, serverRecord, createId }) => {
+  if (serverRecord && serverRecord.updatedAt >= record.updatedAt) return [];
+  const serverFilePaths = listFilePaths(table, serverRecord ?? {});
+  return buildQueuedChanges({
+    table,
+    op: serverRecord ? 'update' : 'insert',
+    record,
+    fields: serverRecord ? pickChangedFields(serverRecord, record) : record,
+    newFilePaths: listFilePaths(table, record).filter((path) => !serverFilePaths.includes(path)),
+    createId,
+  });
+};
+
+/**
+ * Compares the cached tables with those of the restored server. Returns the `deletions` that
+ * align the cache, and a `queue` that first sends the user's own lost records and edits again.
+ */
+export const planRecovery = ({ cachedTables, serverTables, queue, createId }) => {
+  const deletions = [];
+  const recoveryChanges = [];
+  for (const table of TABLE_NAMES) {
+    const serverRecords = new Map(listRecords(serverTables, table).map((item) => [item.id, item]));
+    for (const record of listRecords(cachedTables, table)) {
+      const serverRecord = serverRecords.get(record.id);
+      if (!serverRecord) {
+        deletions.push({ table, id: record.id, parentId: getParentId(table, record) });
+      }
+      if (!TABLES[table].scopeKind) {
+        recoveryChanges.push(...buildRecoveryChanges({ table, record, serverRecord, createId }));
+      }
+    }
+  }
+
+  const firstSequence = (queue[0]?.sequence ?? 0) - recoveryChanges.length;
+  return {
+    deletions,
+    queue: assignSequences(recoveryChanges, firstSequence).concat(queue.map(resetChangeStatus)),
+  };
+};

@@ -1,0 +1,28 @@
+// Times use a decimal point in every locale, as race control prints them.
+const MINUS_SIGN = '−';
+
+export const MISSING_FIGURE = '–';
+
+/** Formats a duration as "19.214" or "5:18.652". Null gives a dash. */
+export const formatLapTime = (ms, decimalCount = 3) => {
+  if (ms === null) return MISSING_FIGURE;
+  const unitMs = 10 ** (3 - decimalCount);
+  const roundedMs = Math.round(ms / unitMs) * unitMs;
+  const minutes = Math.floor(roundedMs / 60_000);
+  const seconds = (roundedMs % 60_000) / 1000;
+  const secondsText = seconds.toFixed(decimalCount);
+  return minutes === 0 ? secondsText : `${minutes}:${seconds < 10 ? '0' : ''}${secondsText}`;
+};
+
+/** Formats a difference as "+0.388" or "−0.163". */
+export const formatLapGap = (ms) => `${ms < 0 ? MINUS_SIGN : '+'}${formatLapTime(Math.abs(ms))}`;
+
+/** Formats a result as "15/5:18.652". */
+export const formatResult = ({ lapCount, totalMs }, decimalCount = 3) => {
+  const time = formatLapTime(totalMs, decimalCount);
+  const minutesPrefix = time.includes(':') ? '' : `0:${Number(time) < 10 ? '0' : ''}`;
+  return `${lapCount}/${minutesPrefix}${time}`;
+};
+
+export const formatConsistency = (percent) =>
+  percent === null ? MISSING_FIGURE : `${percent.toFixed(2)}%`;
