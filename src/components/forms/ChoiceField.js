@@ -1,0 +1,25 @@
+import { useController } from 'react-hook-form';
+
+import FieldFrame from './FieldFrame';
+import ChipGroup from '../ui/ChipGroup';
+
+/** Holds the `value` of one of a few `options`, shown as chips. */
+const ChoiceField = ({ name, label, hint, options, isLabelHidden = false, isScrollable }) => {
+  const {
+    field: { value, onChange },
+  } = useController({ name });
+
+  return (
+    <FieldFrame label={isLabelHidden ? null : label} hint={hint}>
+      <ChipGroup
+        label={label}
+        options={options}
+        value={value}
+        isScrollable={isScrollable}
+        onChange={onChange}
+      />
+    </FieldFrame>
+  );
+};
+
+export default ChoiceField;

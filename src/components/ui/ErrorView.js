@@ -1,0 +1,15 @@
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+
+import EmptyView from './EmptyView';
+
+const ErrorView = ({ title, message, onRetry }) => (
+  <EmptyView
+    icon={faTriangleExclamation}
+    title={title}
+    message={message}
+    action={{ label: 'Retry', icon: faRotateRight, onPress: onRetry }}
+  />
+);
+
+export default ErrorView;

@@ -1,0 +1,33 @@
+import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+
+import IconButton from './IconButton';
+import TextInput from './TextInput';
+
+const SearchInput = ({ label, value, onChange, style }) => (
+  <TextInput
+    role="searchbox"
+    aria-label={label}
+    placeholder={label}
+    icon={faMagnifyingGlass}
+    value={value}
+    autoCapitalize="none"
+    autoCorrect={false}
+    enterKeyHint="search"
+    style={style}
+    trailing={
+      value !== '' && (
+        <IconButton
+          icon={faCircleXmark}
+          label="Clear search"
+          size={18}
+          color="secondaryText"
+          onPress={() => onChange('')}
+        />
+      )
+    }
+    onChangeText={onChange}
+  />
+);
+
+export default SearchInput;

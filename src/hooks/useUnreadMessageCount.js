@@ -1,0 +1,3 @@
+const useUnreadMessageCount = () => 0;
+
+export default useUnreadMessageCount;
