@@ -1,0 +1,14 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+const documentPicker = {
+  pickDocument: async (mimeTypes = '*/*') => {
+    const { canceled, assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
+    if (canceled) return null;
+    const [{ uri, name, mimeType, size }] = assets;
+    return { uri, name, mimeType, sizeBytes: size };
+  },
+
+  readBytes: async (uri) => (await fetch(uri)).bytes(),
+};
+
+export default documentPicker;

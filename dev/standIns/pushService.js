@@ -1,0 +1,1 @@
+export const createPushStandIn = () => ({ unregister: async () => {} });

@@ -1,0 +1,4 @@
+export const createSpeechStandIn = () => {
+  const spokenTexts = [];
+  return { spokenTexts, speakText: (text) => spokenTexts.push(text), stopSpeaking: () => {} };
+};

@@ -1,0 +1,3 @@
+const useChatNotifications = () => {};
+
+export default useChatNotifications;

@@ -1,0 +1,3 @@
+const useReminderNotifications = () => {};
+
+export default useReminderNotifications;

@@ -1,0 +1,50 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { sort } from 'd3-array';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+
+import BuggyArtwork from '../../components/artwork/BuggyArtwork';
+import CarFormSheet from '../../components/garage/CarFormSheet';
+import GarageCard from '../../components/garage/GarageCard';
+import Header from '../../components/layout/Header';
+import Screen from '../../components/layout/Screen';
+import useScreenScrollProps from '../../components/layout/useScreenScrollProps';
+import AddButton from '../../components/ui/AddButton';
+import EmptyView from '../../components/ui/EmptyView';
+import LoadingView from '../../components/ui/LoadingView';
+import { SPACING } from '../../constants/layout';
+import { useIsTableLoaded, useRecords } from '../../hooks/useRecords';
+
+const GarageScreen = ({ navigation }) => {
+  const cars = sort(useRecords('cars'), (car) => car.createdAt);
+  const isLoaded = useIsTableLoaded('cars');
+  const [isAddingCar, setIsAddingCar] = useState(false);
+  const scrollProps = useScreenScrollProps({ hasAddButton: cars.length > 0, gap: SPACING.md });
+  const openCarForm = () => setIsAddingCar(true);
+
+  const emptyView = (
+    <EmptyView
+      artwork={<BuggyArtwork />}
+      title="Your garage is empty"
+      message="Keep every rebuild, setup and race of a car in one place."
+      action={{ label: 'Add your first car', icon: faPlus, onPress: openCarForm }}
+    />
+  );
+
+  return (
+    <Screen header={<Header title="Garage" isTab />}>
+      <FlatList
+        data={cars}
+        renderItem={({ item: car }) => (
+          <GarageCard car={car} onPress={() => navigation.navigate('Car', { carId: car.id })} />
+        )}
+        ListEmptyComponent={isLoaded ? emptyView : <LoadingView />}
+        {...scrollProps}
+      />
+      {cars.length > 0 && <AddButton label="Add a car" onPress={openCarForm} />}
+      {isAddingCar && <CarFormSheet onClose={() => setIsAddingCar(false)} />}
+    </Screen>
+  );
+};
+
+export default GarageScreen;
