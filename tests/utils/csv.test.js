@@ -1,0 +1,9 @@
+import { formatCsv } from '../../src/utils/csv';
+
+test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+\n1'])('keeps the string %j as text', (cell) => {
+  expect(formatCsv([[cell]])).toBe(`\uFEFF"'${cell}"`);
+});
+
+test('keeps a negative number numeric', () => {
+  expect(formatCsv([[-96.5]])).toBe('\uFEFF-96.5');
+});
