@@ -43,6 +43,19 @@ const propertiesMissingInHermes = [
   { property: 'formatToParts' },
 ];
 
+const restrictedImports = [
+  { name: 'date-fns', message: 'Import each function by path, to keep the bundle small.' },
+  {
+    name: '@fortawesome/free-solid-svg-icons',
+    message: 'Import each icon by path, to keep the bundle small.',
+  },
+  {
+    name: 'd3-array',
+    importNames: ['median', 'quantile'],
+    message: 'They pass an iterator to Float64Array.from, which Hermes 0.12 reads as empty.',
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'server/', 'src/services/apiTypes.d.ts']),
   expoConfig,
@@ -66,7 +79,7 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     rules: {
-      'no-restricted-imports': ['error', 'date-fns', '@fortawesome/free-solid-svg-icons'],
+      'no-restricted-imports': ['error', { paths: restrictedImports }],
       'no-restricted-properties': ['error', ...propertiesMissingInHermes],
     },
   },
@@ -75,7 +88,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: ['date-fns'], patterns: [{ regex: '^(react|expo|@reduxjs|@react)' }] },
+        { paths: restrictedImports, patterns: [{ regex: '^(react|expo|@reduxjs|@react)' }] },
       ],
     },
   },

@@ -1,10 +1,12 @@
-import { mean, median, min, sum } from 'd3-array';
+import { mean, min, quantileSorted, sort, sum } from 'd3-array';
 
 const OUTLIER_MEDIAN_FACTOR = 2;
 
+const computeMedian = (values) => quantileSorted(sort(values), 0.5) ?? null;
+
 /** Returns, per lap, whether it is excluded: by the user's choice, or else as an outlier. */
 export const getExclusions = (laps) => {
-  const thresholdMs = OUTLIER_MEDIAN_FACTOR * median(laps, ({ ms }) => ms);
+  const thresholdMs = OUTLIER_MEDIAN_FACTOR * computeMedian(laps.map(({ ms }) => ms));
   return laps.map(({ ms, excluded }) => excluded ?? ms > thresholdMs);
 };
 
@@ -30,7 +32,7 @@ export const analyzeLaps = (laps) => {
   return {
     bestMs,
     averageMs,
-    medianMs: median(includedTimesMs) ?? null,
+    medianMs: computeMedian(includedTimesMs),
     consistencyPercent: computeConsistencyPercent(includedTimesMs),
     idealGapMs: bestMs === null ? null : averageMs - bestMs,
   };
