@@ -1,7 +1,9 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { sort } from 'd3-array';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { descending, index, sort } from 'd3-array';
 
-import { selectRecordsByField } from './records/recordSelectors';
+import { selectRecords, selectRecordsByField } from './records/recordSelectors';
+import { analyzeLaps, findBestLapMs } from '../domain/lapAnalysis';
+import { groupSessionsByVenue } from '../domain/sessionHistory';
 
 // Two devices can give laps the same index; the other keys make all devices agree on the order.
 const sortLaps = weakMapMemoize((laps) =>
@@ -13,6 +15,48 @@ const sortLaps = weakMapMemoize((laps) =>
   ),
 );
 
+const getAnalysis = weakMapMemoize(analyzeLaps);
+
+const getBestLapMs = weakMapMemoize(findBestLapMs);
+
+const listFinishedSessions = weakMapMemoize((sessions) =>
+  sessions
+    .filter((session) => session.state === 'finished')
+    .sort(
+      (first, second) =>
+        descending(first.startedAt, second.startedAt) ||
+        descending(first.createdAt, second.createdAt),
+    ),
+);
+
+const selectUnsortedLaps = (state, sessionId) =>
+  selectRecordsByField(state, 'laps', 'sessionId', sessionId);
+
 /** Selects a session's laps in lap order. */
 export const selectSessionLaps = (state, sessionId) =>
-  sortLaps(selectRecordsByField(state, 'laps', 'sessionId', sessionId));
+  sortLaps(selectUnsortedLaps(state, sessionId));
+
+export const selectSessionAnalysis = (state, sessionId) =>
+  getAnalysis(selectSessionLaps(state, sessionId));
+
+/** Much cheaper than `selectSessionAnalysis`, for a scan of many sessions. */
+export const selectBestLapMs = (state, sessionId) =>
+  getBestLapMs(selectUnsortedLaps(state, sessionId));
+
+/** Selects all finished sessions, newest first. */
+export const selectFinishedSessions = (state) =>
+  listFinishedSessions(selectRecords(state, 'timingSessions'));
+
+export const selectEventsById = createSelector(
+  [(state) => selectRecords(state, 'raceEvents')],
+  (events) => index(events, (event) => event.id),
+);
+
+/** Selects the finished sessions whose `field` equals `value`, by venue and newest first. */
+export const selectSessionsByVenue = createSelector(
+  [
+    (state, field, value) => selectRecordsByField(state, 'timingSessions', field, value),
+    selectEventsById,
+  ],
+  (sessions, eventsById) => groupSessionsByVenue(listFinishedSessions(sessions), eventsById),
+);

@@ -24,5 +24,9 @@ export const formatResult = ({ lapCount, totalMs }, decimalCount = 3) => {
   return `${lapCount}/${minutesPrefix}${time}`;
 };
 
-export const formatConsistency = (percent) =>
-  percent === null ? MISSING_FIGURE : `${percent.toFixed(2)}%`;
+/** Rounds to three decimals and then to two, which reproduces LiveRC: 94.3148 gives "94.32%". */
+export const formatConsistency = (percent) => {
+  if (percent === null) return MISSING_FIGURE;
+  const thousandths = Math.round(percent * 1000);
+  return `${(Math.round(thousandths / 10) / 100).toFixed(2)}%`;
+};

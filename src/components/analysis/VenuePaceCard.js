@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+
+import { CARD_PADDING, SPACING } from '../../constants/layout';
+import { summarizePace } from '../../domain/sessionHistory';
+import useOpenSession from '../../hooks/useOpenSession';
+import { selectSessionAnalysis } from '../../store/sessionSelectors';
+import { formatShortDate } from '../../utils/dates';
+import { formatConsistency, formatLapTime } from '../../utils/lapTimes';
+import { formatCount } from '../../utils/text';
+import RowGroup from '../cards/RowGroup';
+import SessionRow from '../racing/SessionRow';
+import Button from '../ui/Button';
+import Figure from '../ui/Figure';
+import Text from '../ui/Text';
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_SIZE = 20;
+
+/** The combined pace of `venue.sessions`, above the newest of them. */
+const VenuePaceCard = ({ venue: { name, sessions } }) => {
+  const openSession = useOpenSession();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const analyses = useSelector(
+    (state) => sessions.map(({ id }) => selectSessionAnalysis(state, id)),
+    shallowEqual,
+  );
+  const { bestMs, averageMs, consistencyPercent } = summarizePace(analyses);
+
+  return (
+    <RowGroup>
+      <View style={styles.summary}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {name ?? 'No venue'}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {formatCount(sessions.length, 'session')}
+          </Text>
+        </View>
+        <View style={styles.figures}>
+          <Figure label="Best lap" value={formatLapTime(bestMs)} color="bestLap" />
+          <Figure label="Average" value={formatLapTime(averageMs)} />
+          <Figure label="Consistency" value={formatConsistency(consistencyPercent)} />
+        </View>
+      </View>
+      {sessions.slice(0, rowCount).map((session) => (
+        <SessionRow
+          key={session.id}
+          session={session}
+          detail={formatShortDate(session.startedAt)}
+          onPress={() => openSession(session)}
+        />
+      ))}
+      {sessions.length > rowCount && (
+        <Button
+          label="Show earlier sessions"
+          variant="plain"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </RowGroup>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm, padding: CARD_PADDING },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});
+
+export default VenuePaceCard;

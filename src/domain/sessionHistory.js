@@ -1,0 +1,39 @@
+import { groups, mean, min } from 'd3-array';
+
+import { normalizeText } from '../utils/text';
+
+/** A session of an event is at that event's venue. Null when no venue is known. */
+export const getSessionVenue = (session, event) => event?.venue ?? session.venue ?? null;
+
+/** Venue names that differ only in case, accents or spacing have the same key. */
+export const getVenueKey = (venue) => normalizeText(venue ?? '').replace(/\s+/g, '');
+
+/** Returns `[{key, name, sessions}]` in the order of `sessions`. `name` is null for no venue. */
+export const groupSessionsByVenue = (sessions, eventsById) => {
+  const getVenue = (session) => getSessionVenue(session, eventsById.get(session.eventId));
+  return groups(sessions, (session) => getVenueKey(getVenue(session))).map(
+    ([key, venueSessions]) => ({ key, name: getVenue(venueSessions[0]), sessions: venueSessions }),
+  );
+};
+
+/**
+ * Takes each session's best lap (or null), newest first. Returns, per session, the milliseconds
+ * by which it beat every earlier session, or null if it set no new personal best.
+ */
+export const computePersonalBestGains = (bestLapTimesMs) => {
+  const gainsMs = bestLapTimesMs.map(() => null);
+  let recordMs = Infinity;
+  for (let index = bestLapTimesMs.length - 1; index >= 0; index -= 1) {
+    const bestMs = bestLapTimesMs[index] ?? Infinity;
+    if (bestMs < recordMs && recordMs !== Infinity) gainsMs[index] = recordMs - bestMs;
+    recordMs = Math.min(recordMs, bestMs);
+  }
+  return gainsMs;
+};
+
+/** Combines results of `analyzeLaps`. Each session has the same weight, whatever its length. */
+export const summarizePace = (analyses) => ({
+  bestMs: min(analyses, (analysis) => analysis.bestMs) ?? null,
+  averageMs: mean(analyses, (analysis) => analysis.averageMs) ?? null,
+  consistencyPercent: mean(analyses, (analysis) => analysis.consistencyPercent) ?? null,
+});
