@@ -1,0 +1,90 @@
+import { useImperativeHandle, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import FieldFrame from './FieldFrame';
+import { SPACING } from '../../constants/layout';
+import { useFocusOrder } from '../../contexts/FocusOrderContext';
+import { formatLapTimeInput, parseLapTimeInput } from '../../domain/lapImport/lapTimeInput';
+import TextInput from '../ui/TextInput';
+
+/**
+ * Holds a lap time in milliseconds, or null. Minutes have their own input, because the decimal
+ * keypad has no colon. `minimumMs` defaults to the shortest lap; `inputProps` go to the seconds.
+ */
+const LapTimeField = ({
+  name,
+  label,
+  hint,
+  minimumMs,
+  requiredMessage,
+  validate,
+  ...inputProps
+}) => {
+  const { inputRef, focusNextInput } = useFocusOrder();
+  const {
+    field: { ref: formRef, value = null, onChange, onBlur },
+    fieldState: { error },
+  } = useController({
+    name,
+    defaultValue: null,
+    rules: {
+      required: requiredMessage,
+      validate: (fieldValue, values) => fieldValue?.errorMessage ?? validate?.(fieldValue, values),
+    },
+  });
+  const [texts, setTexts] = useState(() => formatLapTimeInput(value));
+
+  const focusSeconds = () => inputRef.current?.focus();
+  useImperativeHandle(formRef, () => ({ focus: focusSeconds }));
+
+  const updateTexts = (changedTexts) => {
+    const newTexts = { ...texts, ...changedTexts };
+    const result = parseLapTimeInput(newTexts, minimumMs);
+    setTexts(newTexts);
+    onChange(result.errorMessage ? result : result.value);
+  };
+
+  return (
+    <FieldFrame label={label} hint={hint} errorMessage={error?.message}>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={`${label} minutes`}
+          inputMode="numeric"
+          placeholder="0"
+          unit="min"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          value={texts.minutes}
+          hasError={Boolean(error)}
+          style={styles.minutes}
+          onChangeText={(minutes) => updateTexts({ minutes })}
+          onSubmitEditing={focusSeconds}
+        />
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          inputMode="decimal"
+          unit="sec"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          value={texts.seconds}
+          hasError={Boolean(error)}
+          style={styles.seconds}
+          onChangeText={(seconds) => updateTexts({ seconds })}
+          onSubmitEditing={focusNextInput}
+          onBlur={onBlur}
+          {...inputProps}
+        />
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  minutes: { flex: 2 },
+  seconds: { flex: 3 },
+});
+
+export default LapTimeField;

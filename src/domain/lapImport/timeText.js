@@ -1,0 +1,23 @@
+const CLOCK_TIME = /^(?:(?:(\d{1,2}):)?(\d{1,3}):)?(\d{1,9})(?:[.,](\d{1,20}))?$/;
+const SECONDS_UNIT = / ?(s|secs?|seconds?)$/i;
+// Spreadsheets write 20.15 as 20.149999999999999.
+const FLOAT_TOLERANCE_MS = 0.0005;
+
+export const isIntegerText = (text) => /^\d+$/.test(text);
+
+/**
+ * Converts "20.15", "20,15", "20.15s", "1:9.178" or "0:00:39.135" to milliseconds, and any other
+ * text to null. The result is fractional when `text` is more precise than a millisecond.
+ */
+export const parseTimeText = (text) => {
+  const match = CLOCK_TIME.exec(text) ?? CLOCK_TIME.exec(text.replace(SECONDS_UNIT, ''));
+  if (!match) return null;
+  const [, hours, minutes, seconds, fraction] = match;
+  if ((minutes && Number(seconds) >= 60) || (hours && Number(minutes) >= 60)) return null;
+  // Some stopwatches write 20.15 seconds as "00:20:15".
+  if (hours && !fraction) return null;
+
+  const totalMinutes = Number(hours ?? 0) * 60 + Number(minutes ?? 0);
+  const ms = totalMinutes * 60_000 + Number(`${seconds}.${fraction ?? 0}`) * 1000;
+  return Math.abs(ms - Math.round(ms)) < FLOAT_TOLERANCE_MS ? Math.round(ms) : ms;
+};
