@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from rostrum import health
 from rostrum.auth.router import router as auth_router
+from rostrum.clubs.router import router as clubs_router
 from rostrum.core.schemas import ErrorResponse
 from rostrum.files.router import router as files_router
 from rostrum.live.router import router as live_router
@@ -18,3 +19,4 @@ router.include_router(auth_router)
 router.include_router(sync_router)
 router.include_router(live_router)
 router.include_router(files_router)
+router.include_router(clubs_router)

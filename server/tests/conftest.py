@@ -9,6 +9,7 @@ from dev_server.settings import build_settings
 from rostrum.auth import passwords
 from rostrum.main import create_app
 from tests.support.api_user import register_user
+from tests.support.clubs import create_club
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -46,3 +47,13 @@ def user(client):
 @pytest.fixture
 def other_user(client):
     return register_user(client)
+
+
+@pytest.fixture
+def club(client):
+    return create_club(register_user(client, displayName="Alex"))
+
+
+@pytest.fixture
+def member(club):
+    return club.add_member()

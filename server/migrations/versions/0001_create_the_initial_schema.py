@@ -34,6 +34,26 @@ def upgrade() -> None:
         "data_epoch", sa.Column("id", sa.Uuid(), nullable=False), sa.PrimaryKeyConstraint("id")
     )
     op.create_table(
+        "outbox_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", INSTANT, nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(None, "outbox_entries", ["next_attempt_at"])
+    op.create_table(
+        "rate_limit_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("account_hash", sa.Text(), nullable=False),
+        sa.Column("client_network", sa.Text(), nullable=True),
+        sa.Column("expires_at", INSTANT, nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(None, "rate_limit_attempts", ["account_hash"])
+    op.create_index(None, "rate_limit_attempts", ["client_network"])
+    op.create_table(
         "scopes",
         sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -101,7 +121,7 @@ def upgrade() -> None:
     op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("scope_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("scope_id", sa.Text(collation="C"), nullable=True),
         sa.Column("uploader_id", sa.Uuid(), nullable=True),
         sa.Column("mime_type", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
@@ -134,6 +154,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "change_id"),
     )
     op.create_index(None, "idempotency_keys", ["created_at"])
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", INSTANT, nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"]),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
     create_synced_table(
         "club_documents",
         sa.Column("title", sa.Text(), nullable=False),
@@ -169,6 +198,23 @@ def upgrade() -> None:
     )
     op.create_index(None, "club_tasks", ["assignee_id"])
     op.create_index(None, "club_tasks", ["club_id"])
+    op.create_table(
+        "devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["auth_session_id"], ["auth_sessions.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("token"),
+        sa.UniqueConstraint("auth_session_id"),
+    )
+    op.create_table(
+        "invite_codes",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"]),
+        sa.PrimaryKeyConstraint("club_id"),
+        sa.UniqueConstraint("code"),
+    )
     create_synced_table(
         "ledger_entries",
         sa.Column("date", sa.Date(), nullable=False),

@@ -1,6 +1,6 @@
 """Registration and password verification."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
@@ -47,6 +47,15 @@ def authenticate_user(session: Session, *, email: str, password: str) -> UserRec
     query = select(User).where(User.email == email, User.deletion_requested_at.is_(None))
     user = session.scalar(query)
     password_hash = session.get_one(Credential, user.id).password_hash if user else None
-    if not verify_password(password, password_hash):
+    if not verify_password(password, password_hash) or user is None:
         raise AuthenticationError("invalid_credentials", "email or password is incorrect")
-    return UserRecord.model_validate(user, from_attributes=True, by_name=True)
+    return UserRecord.from_model(user)
+
+
+def get_active_user(session: Session, *, user_id: UUID) -> User:
+    """Return the user, who may have been deleted since the request's token was verified."""
+    query = select(User).where(User.id == user_id, User.deletion_requested_at.is_(None))
+    user = session.scalar(query)
+    if user is None:
+        raise AuthenticationError("account_deleted", f"user {user_id} is deleted")
+    return user

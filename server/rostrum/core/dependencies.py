@@ -21,5 +21,10 @@ def open_session(connection: HTTPConnection) -> Iterator[Session]:
         yield session
 
 
+async def get_client_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else "unknown"
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
+ClientAddress = Annotated[str, Depends(get_client_address)]

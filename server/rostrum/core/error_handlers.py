@@ -6,6 +6,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from rostrum.core.errors import RostrumError
@@ -18,7 +19,9 @@ def build_error_response(status_code: int, code: str, message: str) -> JSONRespo
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RostrumError)
     async def handle_rostrum_error(_: Request, error: RostrumError) -> JSONResponse:
-        return build_error_response(error.status_code, error.code, error.message)
+        response = build_error_response(error.status_code, error.code, error.message)
+        response.headers.update(error.headers)
+        return response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
@@ -37,3 +40,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
         cause = type(error.orig).__name__
         return build_error_response(503, "database_unavailable", f"database error: {cause}")
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(_: Request, __: PoolTimeoutError) -> JSONResponse:
+        return build_error_response(503, "database_unavailable", "connection pool is exhausted")
+
+    # Starlette raises the error again after this handler, so the server still logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        return build_error_response(500, "server_error", "internal server error")

@@ -8,10 +8,15 @@ class RostrumError(Exception):
         super().__init__(message)
         self.code = code
         self.message = message
+        self.headers: dict[str, str] = {}
 
 
 class AuthenticationError(RostrumError):
     status_code = 401
+
+    def __init__(self, code: str, message: str) -> None:
+        super().__init__(code, message)
+        self.headers["WWW-Authenticate"] = "Bearer"
 
 
 class ForbiddenError(RostrumError):
@@ -36,3 +41,11 @@ class UnsupportedMediaError(RostrumError):
 
 class InvalidInputError(RostrumError):
     status_code = 422
+
+
+class RateLimitError(RostrumError):
+    status_code = 429
+
+    def __init__(self, message: str, *, retry_after_seconds: int) -> None:
+        super().__init__("rate_limited", message)
+        self.headers["Retry-After"] = str(retry_after_seconds)

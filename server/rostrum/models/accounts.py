@@ -39,3 +39,12 @@ class AuthSession(Model):
     # Generation of the newest refresh token that has been used.
     used_generation: Mapped[int] = mapped_column(default=0)
     refreshed_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+
+class PasswordResetCode(Model):
+    __tablename__ = "password_reset_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    code_hash: Mapped[str]
+    failure_count: Mapped[int]
+    expires_at: Mapped[datetime]

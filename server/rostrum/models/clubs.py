@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from rostrum.models.base import SyncedModel
+from rostrum.models.base import Model, SyncedModel
 
 
 class Club(SyncedModel):
@@ -16,6 +16,15 @@ class Club(SyncedModel):
     name: Mapped[str]
     currency: Mapped[str]
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+
+
+class InviteCode(Model):
+    """Separate from `clubs`, which every member pulls, because only admins may read the code."""
+
+    __tablename__ = "invite_codes"
+
+    club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"), primary_key=True)
+    code: Mapped[str] = mapped_column(unique=True)
 
 
 class ClubModel(SyncedModel):

@@ -13,7 +13,8 @@ class StoredFile(Model):
     __tablename__ = "files"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    scope_id: Mapped[str] = mapped_column(SCOPE_ID_TYPE, index=True)
+    # NULL marks a discarded file: nobody can read it, and the worker deletes it.
+    scope_id: Mapped[str | None] = mapped_column(SCOPE_ID_TYPE, index=True)
     uploader_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     mime_type: Mapped[str]
     size_bytes: Mapped[int]

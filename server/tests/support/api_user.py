@@ -22,6 +22,9 @@ class ApiUser:
     def auth_headers(self):
         return {"Authorization": f"Bearer {self.access_token}"}
 
+    def send_request(self, method, path, body=None):
+        return self.client.request(method, path, json=body, headers=self.auth_headers)
+
     def push_changes(self, changes):
         body = {"changes": changes}
         response = self.client.post("/sync/push", json=body, headers=self.auth_headers)

@@ -1,9 +1,10 @@
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import ConfigDict, Field, StrictFloat, StrictInt
 
 from rostrum.core.schemas import ApiSchema, Instant, ShortName, ShortText
+from rostrum.models.base import SyncedModel
 
 RunMinutes = Annotated[StrictInt, Field(ge=0, le=100_000)]
 SetupNumber = Annotated[StrictFloat, Field(ge=-10_000_000, le=10_000_000, allow_inf_nan=False)]
@@ -16,3 +17,7 @@ class SyncedRecord(ApiSchema):
     id: UUID
     created_at: Instant
     updated_at: Instant
+
+    @classmethod
+    def from_model(cls, instance: SyncedModel) -> Self:
+        return cls.model_validate(instance, from_attributes=True, by_name=True)
