@@ -1,45 +1,73 @@
-import { LOG_CATEGORIES } from '../../constants/garage';
-import RECORD_FIELDS from '../../constants/recordFields.json';
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import LogFields from './LogFields';
+import { appendPart } from '../../domain/garage/logValues';
+import {
+  buildDefaultTrigger,
+  getTrigger,
+  isRepeatingReminder,
+} from '../../domain/reminders/reminderEdits';
+import { saveLog } from '../../store/garage/logThunks';
+import { getDefaultFields } from '../../store/records/recordThunks';
+import { selectLogReminder } from '../../store/reminders/reminderSelectors';
 import { getToday } from '../../utils/dates';
-import ChoiceField from '../forms/ChoiceField';
-import DateField from '../forms/DateField';
-import FieldRow from '../forms/FieldRow';
-import MoneyField from '../forms/MoneyField';
-import NumberField from '../forms/NumberField';
-import TextField from '../forms/TextField';
-import RecordFormSheet from '../modals/RecordFormSheet';
+import DeletedRecordNotice from '../forms/DeletedRecordNotice';
+import FormSheet from '../modals/FormSheet';
+import TriggerFields from '../reminders/TriggerFields';
+import Notice from '../ui/Notice';
 
-const LIMITS = RECORD_FIELDS.maintenanceLogs;
+/**
+ * Edits `log` and the reminder set on it, or creates a log from `newLogValues`. Saving marks
+ * `completedReminder` done.
+ */
+const LogFormSheet = ({ car, log, newLogValues, completedReminder, onClose }) => {
+  const dispatch = useDispatch();
+  const currentReminder = useSelector((state) => selectLogReminder(state, log?.id));
+  const [reminder] = useState(currentReminder);
+  const today = getToday();
+  const willRepeat = Boolean(completedReminder) && isRepeatingReminder(completedReminder);
 
-const LogFormSheet = ({ car, log, category, currency, onClose }) => (
-  <RecordFormSheet
-    title={log ? 'Edit log entry' : 'New log entry'}
-    subtitle={car.name}
-    table="maintenanceLogs"
-    record={log}
-    newRecordValues={{ carId: car.id, category, date: getToday() }}
-    onClose={onClose}
-  >
-    <ChoiceField
-      name="category"
-      label="Category"
-      options={LOG_CATEGORIES}
-      isLabelHidden
-      isScrollable
-    />
-    <TextField
-      name="title"
-      label="Title"
-      limits={LIMITS.title}
-      requiredMessage="Say what you did."
-    />
-    <DateField name="date" label="Date" />
-    <FieldRow>
-      <MoneyField name="cost" label="Cost" currency={currency} />
-      <NumberField name="runMinutes" label="Run time" unit="min" limits={LIMITS.runMinutes} />
-    </FieldRow>
-    <TextField name="notes" label="Notes" limits={LIMITS.notes} multiline />
-  </RecordFormSheet>
-);
+  const defaultValues = {
+    ...getDefaultFields('maintenanceLogs'),
+    carId: car.id,
+    date: today,
+    ...(log ?? newLogValues),
+    newPart: null,
+    trigger: reminder ? getTrigger(reminder, today) : buildDefaultTrigger('none', today),
+  };
+
+  const handleSave = ({ newPart, trigger, ...values }) => {
+    const fields = { ...values, parts: appendPart(values.parts, newPart) };
+    dispatch(saveLog({ log, fields, reminder, trigger, completedReminder }));
+  };
+
+  return (
+    <FormSheet
+      title={log ? 'Edit log entry' : 'New log entry'}
+      subtitle={car.name}
+      defaultValues={defaultValues}
+      onSave={handleSave}
+      onClose={onClose}
+    >
+      <DeletedRecordNotice table="maintenanceLogs" record={log} noun="entry" />
+      {completedReminder && (
+        <Notice tone="info" icon={faBell}>
+          {willRepeat
+            ? 'Saving starts the next interval of this job’s reminder.'
+            : 'Saving marks this job’s reminder done.'}
+        </Notice>
+      )}
+      <LogFields car={car} />
+      {!willRepeat && (
+        <TriggerFields
+          types={['none', 'date', 'runTime']}
+          runTimeHint="Counts the car’s run time after this job."
+        />
+      )}
+    </FormSheet>
+  );
+};
 
 export default LogFormSheet;

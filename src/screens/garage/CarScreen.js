@@ -77,13 +77,7 @@ const CarScreen = ({ route }) => {
       <AddButton label="Add a log entry" onPress={() => setSheet({ type: 'log' })} />
       {sheet?.type === 'car' && <CarFormSheet car={car} onClose={closeSheet} />}
       {sheet?.type === 'log' && (
-        <LogFormSheet
-          car={car}
-          log={sheet.log}
-          category={category}
-          currency={currency}
-          onClose={closeSheet}
-        />
+        <LogFormSheet car={car} log={sheet.log} newLogValues={{ category }} onClose={closeSheet} />
       )}
     </Screen>
   );

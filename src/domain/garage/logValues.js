@@ -1,0 +1,62 @@
+// What the log form starts with and suggests.
+import { descending, greatest, sort } from 'd3-array';
+
+import { COMMON_LOG_TITLES } from '../../constants/garage';
+
+export const DEFAULT_LOG_CATEGORY = 'service';
+
+/** Photos are not repeated: they show the earlier job. */
+export const buildRepeatedLogValues = ({ category, title, notes, cost, runMinutes, parts }) => ({
+  category,
+  title,
+  notes,
+  cost,
+  runMinutes,
+  parts,
+});
+
+const findCommonCategory = (title) =>
+  Object.keys(COMMON_LOG_TITLES).find((category) =>
+    Object.values(COMMON_LOG_TITLES[category])
+      .flat()
+      .some((commonTitle) => title.toLowerCase().includes(commonTitle.toLowerCase())),
+  );
+
+/** Takes the category and parts from the last time that the reminder's job was logged. */
+export const buildReminderLogValues = ({ title, logId }, carLogs) => {
+  const earlierLogs = carLogs.filter((log) => log.id === logId || log.title === title);
+  const latestLog = greatest(earlierLogs, (log) => log.date);
+  return {
+    title,
+    category: latestLog?.category ?? findCommonCategory(title) ?? DEFAULT_LOG_CATEGORY,
+    parts: latestLog?.parts ?? [],
+  };
+};
+
+/** Puts the logs of `car` first, and within each group the latest first. */
+const sortByRelevance = (logs, car) =>
+  sort(
+    logs,
+    (first, second) =>
+      descending(first.carId === car.id, second.carId === car.id) ||
+      descending(first.date, second.date),
+  );
+
+/** Returns the driver's earlier titles in `category`, then the common ones for the power type. */
+export const listTitleSuggestions = ({ logs, car, category }) => {
+  const categoryLogs = logs.filter((log) => log.category === category);
+  const { [car.powerType]: powerTypeTitles = [], any } = COMMON_LOG_TITLES[category];
+  const earlierTitles = sortByRelevance(categoryLogs, car).map(({ title }) => title);
+  return [...new Set([...earlierTitles, ...powerTypeTitles, ...any])];
+};
+
+/** Returns the driver's earlier parts, those used in `category` first. */
+export const listPartSuggestions = ({ logs, car, category }) => {
+  const logsWithParts = logs.filter(({ parts }) => parts.length > 0);
+  const orderedLogs = sort(sortByRelevance(logsWithParts, car), (log) => log.category !== category);
+  return [...new Set(orderedLogs.flatMap(({ parts }) => parts))];
+};
+
+/** Appends `part` unless it is null or already listed. */
+export const appendPart = (parts, part) =>
+  part === null || parts.includes(part) ? parts : [...parts, part];

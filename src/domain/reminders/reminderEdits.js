@@ -1,0 +1,102 @@
+// The fields that each edit writes to a reminder. A `trigger` is the value that forms edit:
+// `{type: 'none' | 'date' | 'runTime', dueAt, repeatDays, intervalMinutes, isRepeating}`.
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+
+import { isTriggerReached } from './reminderState';
+import { pickChangedFields } from '../../utils/objects';
+import { isLogAtOrBefore } from '../garage/runTime';
+
+const DEFAULT_DELAY_DAYS = 7;
+const DEFAULT_TIME_OF_DAY = { hours: 18 };
+
+const EMPTY_TRIGGER_FIELDS = {
+  dueAt: null,
+  repeatDays: null,
+  startRunMinutes: null,
+  dueRunMinutes: null,
+  repeatRunMinutes: null,
+};
+
+const computeDueAt = (date, dayCount, timeOfDay) =>
+  set(addDays(parseISO(date), dayCount), timeOfDay).toISOString();
+
+export const isRepeatingReminder = ({ repeatDays, repeatRunMinutes }) =>
+  repeatDays !== null || repeatRunMinutes !== null;
+
+export const buildDefaultTrigger = (type, today) => ({
+  type,
+  dueAt: computeDueAt(today, DEFAULT_DELAY_DAYS, DEFAULT_TIME_OF_DAY),
+  repeatDays: null,
+  intervalMinutes: null,
+  isRepeating: false,
+});
+
+export const getTrigger = (reminder, today) => {
+  const { dueAt, repeatDays, startRunMinutes, dueRunMinutes, repeatRunMinutes } = reminder;
+  if (dueRunMinutes === null) return { ...buildDefaultTrigger('date', today), dueAt, repeatDays };
+  return {
+    ...buildDefaultTrigger('runTime', today),
+    intervalMinutes: dueRunMinutes - (startRunMinutes ?? 0),
+    isRepeating: repeatRunMinutes !== null,
+  };
+};
+
+/** An open run-time reminder keeps its start. Any other counts from the total, `runMinutes`. */
+export const getStartRunMinutes = (reminder, runMinutes) => {
+  const isCounting = reminder?.resolution === null && reminder.dueRunMinutes !== null;
+  return isCounting ? (reminder.startRunMinutes ?? 0) : runMinutes;
+};
+
+export const buildTriggerFields = (trigger, startRunMinutes) =>
+  trigger.type === 'date'
+    ? { ...EMPTY_TRIGGER_FIELDS, dueAt: trigger.dueAt, repeatDays: trigger.repeatDays }
+    : {
+        ...EMPTY_TRIGGER_FIELDS,
+        startRunMinutes,
+        dueRunMinutes: startRunMinutes + trigger.intervalMinutes,
+        repeatRunMinutes: trigger.isRepeating ? trigger.intervalMinutes : null,
+      };
+
+/** A done or dismissed reminder returns to pending when its trigger is changed to a future one. */
+export const shouldReopenReminder = (reminder, triggerFields, context) =>
+  Object.keys(pickChangedFields(reminder, triggerFields)).length > 0 &&
+  !isTriggerReached(triggerFields, context);
+
+/**
+ * Marks a reminder done, or starts the next interval of a repeating one from the job's `date` and
+ * `runMinutes`. The record is reused, so two devices that both complete it create no duplicate.
+ */
+export const buildCompletionFields = (reminder, { date, runMinutes, logId = null }) => {
+  if (!isRepeatingReminder(reminder)) return { resolution: 'done' };
+  if (reminder.repeatRunMinutes !== null) {
+    const dueRunMinutes = runMinutes + reminder.repeatRunMinutes;
+    return { logId, dueAt: null, startRunMinutes: runMinutes, dueRunMinutes };
+  }
+  const dueDate = new Date(reminder.dueAt);
+  const timeOfDay = { hours: dueDate.getHours(), minutes: dueDate.getMinutes() };
+  return { logId, dueAt: computeDueAt(date, reminder.repeatDays, timeOfDay) };
+};
+
+/**
+ * Moves a run-time interval by the change in the minutes that precede it, so that only runs after
+ * its start count toward it. The interval starts at `startLog`, or else at the reminder's creation.
+ * `previousLog` is undefined for an insert, and `nextLog` for a delete.
+ */
+export const buildCorrectionFields = (reminder, { startLog, previousLog, nextLog }) => {
+  const { startRunMinutes, dueRunMinutes, createdAt } = reminder;
+  if (startRunMinutes === null || dueRunMinutes === null) return {};
+
+  const precedesStart = (log) =>
+    startLog ? isLogAtOrBefore(log, startLog) : log.createdAt < createdAt;
+  const getPrecedingMinutes = (log) => (log && precedesStart(log) ? (log.runMinutes ?? 0) : 0);
+  const offsetMinutes = Math.max(
+    getPrecedingMinutes(nextLog) - getPrecedingMinutes(previousLog),
+    -startRunMinutes,
+  );
+  return {
+    startRunMinutes: startRunMinutes + offsetMinutes,
+    dueRunMinutes: dueRunMinutes + offsetMinutes,
+  };
+};

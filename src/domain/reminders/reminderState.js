@@ -1,0 +1,65 @@
+// A reminder stores only its resolution. Whether it has fired is derived from a `context`:
+// `{nowMs, runMinutes}`, the current time and the total run time of the reminder's car.
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { subDays } from 'date-fns/subDays';
+
+import { formatShortDate, formatTime } from '../../utils/dates';
+import { formatNumber } from '../../utils/numbers';
+import { formatCount } from '../../utils/text';
+import { formatMinutes } from '../garage/runTime';
+
+const isDateReached = ({ dueAt }, nowMs) => dueAt !== null && Date.parse(dueAt) <= nowMs;
+
+export const isRunTimeReached = ({ dueRunMinutes }, runMinutes) =>
+  dueRunMinutes !== null && runMinutes >= dueRunMinutes;
+
+export const isTriggerReached = (reminder, { nowMs, runMinutes }) =>
+  isDateReached(reminder, nowMs) || isRunTimeReached(reminder, runMinutes);
+
+/** Returns pending, fired, done or dismissed. */
+export const getReminderState = (reminder, context) =>
+  reminder.resolution ?? (isTriggerReached(reminder, context) ? 'fired' : 'pending');
+
+const getRunTimeProgress = ({ dueRunMinutes, startRunMinutes }, runMinutes) => {
+  const remainingMinutes = dueRunMinutes - runMinutes;
+  if (remainingMinutes === 0) return { fraction: 1, text: 'Due now' };
+  if (remainingMinutes < 0) {
+    return { fraction: 1, text: `${formatMinutes(-remainingMinutes)} overdue` };
+  }
+  // The total is below the start after an earlier session was deleted.
+  const intervalMinutes = dueRunMinutes - Math.min(startRunMinutes ?? 0, runMinutes);
+  return {
+    fraction: 1 - remainingMinutes / intervalMinutes,
+    text: `${formatNumber(remainingMinutes)} of ${formatMinutes(intervalMinutes)} left`,
+  };
+};
+
+const getDateProgress = (reminder, nowMs) => {
+  const { dueAt, repeatDays, createdAt } = reminder;
+  const dueMs = Date.parse(dueAt);
+  const dayCount = differenceInCalendarDays(dueMs, nowMs);
+  if (isDateReached(reminder, nowMs)) {
+    const text = dayCount === 0 ? 'Due today' : `${formatCount(-dayCount, 'day')} overdue`;
+    return { fraction: 1, text };
+  }
+  const startMs = repeatDays ? subDays(dueMs, repeatDays).getTime() : Date.parse(createdAt);
+  return {
+    fraction: nowMs > startMs ? (nowMs - startMs) / (dueMs - startMs) : 0,
+    text:
+      dayCount === 0
+        ? `Today, ${formatTime(dueAt)}`
+        : `${formatShortDate(dueAt)}, in ${formatCount(dayCount, 'day')}`,
+  };
+};
+
+/** Returns `{fraction, text}`: the elapsed part of the interval, and what is left or overdue. */
+export const getReminderProgress = (reminder, { nowMs, runMinutes }) =>
+  reminder.dueRunMinutes === null || isDateReached(reminder, nowMs)
+    ? getDateProgress(reminder, nowMs)
+    : getRunTimeProgress(reminder, runMinutes);
+
+/** Returns the repeat interval as "180 min" or "7 days", or null for a one-time reminder. */
+export const formatRepeatInterval = ({ repeatDays, repeatRunMinutes }) => {
+  if (repeatRunMinutes) return formatMinutes(repeatRunMinutes);
+  return repeatDays ? formatCount(repeatDays, 'day') : null;
+};

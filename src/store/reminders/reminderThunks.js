@@ -1,0 +1,40 @@
+import {
+  buildCompletionFields,
+  buildTriggerFields,
+  getStartRunMinutes,
+  shouldReopenReminder,
+} from '../../domain/reminders/reminderEdits';
+import { toDateString } from '../../utils/dates';
+import { selectCarRunMinutes } from '../garage/garageSelectors';
+import { selectRecord } from '../records/recordSelectors';
+import { saveRecord, updateRecord } from '../records/recordThunks';
+
+/** Updates `reminder`, or inserts one when it is undefined. */
+export const saveReminder =
+  (reminder, { trigger, ...fields }) =>
+  (dispatch, getState, { clock }) => {
+    const runMinutes = selectCarRunMinutes(getState(), fields.carId);
+    const triggerFields = buildTriggerFields(trigger, getStartRunMinutes(reminder, runMinutes));
+    const context = { nowMs: clock.getWallTimeMs(), runMinutes };
+    const isPending = !reminder || shouldReopenReminder(reminder, triggerFields, context);
+    const resolution = isPending ? null : reminder.resolution;
+    dispatch(saveRecord('reminders', reminder, { ...fields, ...triggerFields, resolution }));
+  };
+
+/** Completes a reminder now, without a log. */
+export const completeReminder =
+  (reminder) =>
+  (dispatch, getState, { clock }) => {
+    const fields = buildCompletionFields(reminder, {
+      date: toDateString(clock.getWallTimeMs()),
+      runMinutes: selectCarRunMinutes(getState(), reminder.carId),
+    });
+    dispatch(updateRecord('reminders', reminder, fields));
+  };
+
+/** Undoes a completion or a dismissal. */
+export const restoreReminder = (previousReminder) => (dispatch, getState) => {
+  const reminder = selectRecord(getState(), 'reminders', previousReminder.id);
+  const { createdAt, updatedAt, ownerId, ...fields } = previousReminder;
+  if (reminder) dispatch(updateRecord('reminders', reminder, fields));
+};
