@@ -8,7 +8,7 @@ const SHARED_COLORS = {
   onBrand: '#FFFFFF',
   onBrandSecondary: '#C5D2CF',
   onBrandBorder: 'rgba(255, 255, 255, 0.32)',
-  onBrandDanger: '#FF7A82',
+  onBrandDanger: '#FFB9BD',
   highlight: HIGHLIGHT,
   onHighlight: DARK_TEXT,
   brandRaised: '#1F4A45',
