@@ -4,8 +4,19 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Engine, Uuid, any_, create_engine, literal, make_url
-from sqlalchemy.dialects.postgresql import ARRAY
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Engine,
+    Uuid,
+    any_,
+    cast,
+    create_engine,
+    func,
+    literal,
+    make_url,
+)
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -20,5 +31,7 @@ def create_database_engine(database_url: str) -> Engine:
 
 
 def match_any_id(column: ColumnElement[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like `column.in_(ids)`, with one array parameter instead of one parameter per id."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+    """Like `column.in_(ids)`, with one JSON parameter: the driver is slow to encode a list."""
+    ids_json = cast(literal(to_json(list(ids)).decode()), JSON)
+    id_values = select(cast(func.json_array_elements_text(ids_json), Uuid))
+    return column == any_(func.array(id_values.scalar_subquery()))

@@ -14,7 +14,7 @@ from rostrum.sync.changes import Change, parse_change
 from rostrum.sync.declarations import Row
 from rostrum.sync.merge import build_inserted_row, build_updated_row
 from rostrum.sync.references import ReferenceResolver
-from rostrum.sync.schemas import ChangeResult, PendingChange
+from rostrum.sync.schemas import ChangeResult, PendingChange, PushResponse
 from rostrum.sync.scopes import (
     build_scope_id,
     get_readable_scope_ids,
@@ -130,7 +130,7 @@ def build_rejection(change_id: str, error: RostrumError) -> ChangeResult:
 
 def push_changes(
     session: Session, *, user_id: UUID, pending_changes: Sequence[PendingChange]
-) -> list[ChangeResult]:
+) -> PushResponse:
     """Return one result per change, in the order of `pending_changes`."""
     changes_by_index: dict[int, Change] = {}
     results_by_index: dict[int, ChangeResult] = {}
@@ -148,4 +148,5 @@ def push_changes(
             results_by_index[index] = build_rejection(change.id, error)
     processor.batch.flush()
 
-    return [results_by_index[index] for index in range(len(pending_changes))]
+    results = [results_by_index[index] for index in range(len(pending_changes))]
+    return PushResponse(results=results, server_time=processor.batch.current_time)

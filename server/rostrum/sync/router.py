@@ -1,7 +1,6 @@
 from fastapi import Response
 
 from rostrum.auth.dependencies import CurrentIdentity, create_authenticated_router
-from rostrum.core.clock import get_current_time
 from rostrum.core.dependencies import DatabaseSession
 from rostrum.sync import pull, push
 from rostrum.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -13,9 +12,9 @@ router = create_authenticated_router(prefix="/sync", tag="sync")
 def push_changes(
     body: PushRequest, identity: CurrentIdentity, session: DatabaseSession
 ) -> PushResponse:
-    results = push.push_changes(session, user_id=identity.user_id, pending_changes=body.changes)
+    response = push.push_changes(session, user_id=identity.user_id, pending_changes=body.changes)
     session.commit()
-    return PushResponse(results=results, server_time=get_current_time())
+    return response
 
 
 @router.get("/pull", response_model=PullResponse)
