@@ -10,17 +10,9 @@ import TextInput from '../ui/TextInput';
 
 /**
  * Holds a lap time in milliseconds, or null. Minutes have their own input, because the decimal
- * keypad has no colon. `minimumMs` defaults to the shortest lap; `inputProps` go to the seconds.
+ * keypad has no colon. `limits.minimum` replaces the shortest lap; `inputProps` go to the seconds.
  */
-const LapTimeField = ({
-  name,
-  label,
-  hint,
-  minimumMs,
-  requiredMessage,
-  validate,
-  ...inputProps
-}) => {
+const LapTimeField = ({ name, label, hint, limits, requiredMessage, validate, ...inputProps }) => {
   const { inputRef, focusNextInput } = useFocusOrder();
   const {
     field: { ref: formRef, value = null, onChange, onBlur },
@@ -40,7 +32,7 @@ const LapTimeField = ({
 
   const updateTexts = (changedTexts) => {
     const newTexts = { ...texts, ...changedTexts };
-    const result = parseLapTimeInput(newTexts, minimumMs);
+    const result = parseLapTimeInput(newTexts, limits?.minimum);
     setTexts(newTexts);
     onChange(result.errorMessage ? result : result.value);
   };
