@@ -16,6 +16,7 @@ from sqlalchemy import (
     func,
     literal,
     make_url,
+    select,
 )
 
 
