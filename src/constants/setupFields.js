@@ -9,18 +9,19 @@
 //   ratio    a number, the first term of "2.6:1"
 //   text     a string
 //
-// A field with `isComputed` is derived from the others and never stored.
+// A field with `isComputed` is derived from the others and never stored. In the form, a field with
+// `isNarrow` shares its row, and one with `suggestions` offers them after the driver's earlier values.
 
 const SURFACES = ['Dirt', 'Clay', 'Carpet', 'Astroturf', 'Asphalt', 'Grass', 'Concrete'];
 const GRIP_LEVELS = ['Low', 'Medium', 'High', 'Very high'];
 
 const AXLE_FIELDS = [
   { keySuffix: 'RideHeightMm', shortLabel: 'Ride height', kind: 'length' },
-  { keySuffix: 'CamberDegrees', shortLabel: 'Camber', kind: 'camber' },
-  { keySuffix: 'ToeDegrees', shortLabel: 'Toe', kind: 'toe' },
-  { keySuffix: 'Springs', shortLabel: 'Springs', kind: 'text' },
-  { keySuffix: 'ShockOil', shortLabel: 'Shock oil', kind: 'oil' },
-  { keySuffix: 'Tires', shortLabel: 'Tires', kind: 'text' },
+  { keySuffix: 'CamberDegrees', shortLabel: 'Camber', kind: 'camber', isNarrow: true },
+  { keySuffix: 'ToeDegrees', shortLabel: 'Toe', kind: 'toe', isNarrow: true },
+  { keySuffix: 'Springs', shortLabel: 'Springs', kind: 'text', isNarrow: true },
+  { keySuffix: 'ShockOil', shortLabel: 'Shock oil', kind: 'oil', isNarrow: true },
+  { keySuffix: 'Tires', shortLabel: 'Tires', kind: 'text', suggestions: [] },
 ];
 
 /** `shortLabel` replaces `label` below the heading of the field's `section`. */
@@ -50,9 +51,15 @@ export const SETUP_FIELDS = [
     { key: 'rearDiffOil', label: 'Rear diff oil', kind: 'oil' },
   ]),
   ...buildSection('Gearing', [
-    { key: 'pinionTeeth', label: 'Pinion', kind: 'teeth' },
-    { key: 'spurTeeth', label: 'Spur', kind: 'teeth' },
-    { key: 'internalRatio', label: 'Internal ratio', kind: 'ratio' },
-    { key: 'finalDriveRatio', label: 'Final drive', kind: 'ratio', isComputed: true },
+    { key: 'pinionTeeth', label: 'Pinion', kind: 'teeth', isNarrow: true },
+    { key: 'spurTeeth', label: 'Spur', kind: 'teeth', isNarrow: true },
+    { key: 'internalRatio', label: 'Internal ratio', kind: 'ratio', isNarrow: true },
+    {
+      key: 'finalDriveRatio',
+      label: 'Final drive',
+      kind: 'ratio',
+      isNarrow: true,
+      isComputed: true,
+    },
   ]),
 ];

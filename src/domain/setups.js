@@ -1,10 +1,16 @@
+import { sort } from 'd3-array';
+
 import { convertFromMillimeters, LENGTH_UNITS } from './lengths';
+import RECORD_FIELDS from '../constants/recordFields.json';
 import { SETUP_FIELDS } from '../constants/setupFields';
+import { formatShortDate } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
+import { joinDetails } from '../utils/text';
 
 // Numbers that agree to this many more decimals than usual differ only by floating-point error.
 const MAX_EXTRA_DECIMAL_COUNT = 6;
 const OIL_PATTERN = /^(\d+(?:\.\d+)?) (wt|cSt)$/;
+const COPY_SUFFIX = / copy( \d+)?$/;
 
 /** Returns `{viscosity, unit}` for a stored oil such as "550 cSt", or else null. */
 export const parseOil = (value) => {
@@ -104,3 +110,39 @@ export const compareSetupValues = (firstValues, secondValues, units) =>
       units,
     ),
   ).filter(({ firstText, secondText }) => firstText !== null || secondText !== null);
+
+export const sortSetupsNewestFirst = (setups) =>
+  sort(
+    setups,
+    (setup) => setup.createdAt,
+    (setup) => setup.id,
+  ).reverse();
+
+/** Returns "Kit copy", or "Kit copy 2" and so on when `existingNames` has that name. */
+const buildCopyName = (name, existingNames) => {
+  const characters = [...name.replace(COPY_SUFFIX, '')];
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
+    const baseLength = RECORD_FIELDS.setups.name.maxLength - suffix.length;
+    const copyName = characters.slice(0, baseLength).join('') + suffix;
+    if (!existingNames.includes(copyName)) return copyName;
+  }
+};
+
+/** Returns the fields of a duplicate. It has no rating, because it has not been driven. */
+export const buildSetupCopy = ({ name, values, notes }, existingSetups) => ({
+  name: buildCopyName(
+    name,
+    existingSetups.map((setup) => setup.name),
+  ),
+  values,
+  notes,
+});
+
+/** Returns a line such as "May 8 · Clay · High grip". */
+export const summarizeSetup = ({ createdAt, values: { trackSurface, trackGrip } }) =>
+  joinDetails(
+    formatShortDate(createdAt),
+    trackSurface,
+    trackGrip && (/grip/i.test(trackGrip) ? trackGrip : `${trackGrip} grip`),
+  );
