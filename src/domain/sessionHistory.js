@@ -1,6 +1,6 @@
 import { groups, mean, min } from 'd3-array';
 
-import { normalizeText } from '../utils/text';
+import { createSearchMatcher, joinDetails, normalizeText } from '../utils/text';
 
 /** A session of an event is at that event's venue. Null when no venue is known. */
 export const getSessionVenue = (session, event) => event?.venue ?? session.venue ?? null;
@@ -8,12 +8,29 @@ export const getSessionVenue = (session, event) => event?.venue ?? session.venue
 /** Venue names that differ only in case, accents or spacing have the same key. */
 export const getVenueKey = (venue) => normalizeText(venue ?? '').replace(/\s+/g, '');
 
-/** Returns `[{key, name, sessions}]` in the order of `sessions`. `name` is null for no venue. */
+/** Returns `[{key, name, sessions}]` in the order of `sessions`. */
 export const groupSessionsByVenue = (sessions, eventsById) => {
   const getVenue = (session) => getSessionVenue(session, eventsById.get(session.eventId));
   return groups(sessions, (session) => getVenueKey(getVenue(session))).map(
-    ([key, venueSessions]) => ({ key, name: getVenue(venueSessions[0]), sessions: venueSessions }),
+    ([key, venueSessions]) => ({
+      key,
+      name: getVenue(venueSessions[0]) ?? 'No venue',
+      sessions: venueSessions,
+    }),
   );
+};
+
+/** Keeps the sessions whose name, event, venue and car together contain every word of `query`. */
+export const searchSessions = (sessions, query, { eventsById, cars }) => {
+  if (query === '') return sessions;
+  const matchesQuery = createSearchMatcher(query);
+  const carNamesById = new Map(cars.map(({ id, name }) => [id, name]));
+  return sessions.filter((session) => {
+    const event = eventsById.get(session.eventId);
+    const venue = getSessionVenue(session, event);
+    const carName = carNamesById.get(session.carId);
+    return matchesQuery(normalizeText(joinDetails(session.label, event?.name, venue, carName)));
+  });
 };
 
 /**

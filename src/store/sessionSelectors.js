@@ -3,7 +3,7 @@ import { descending, index, sort } from 'd3-array';
 
 import { selectRecords, selectRecordsByField } from './records/recordSelectors';
 import { analyzeLaps, findBestLapMs } from '../domain/lapAnalysis';
-import { groupSessionsByVenue } from '../domain/sessionHistory';
+import { computePersonalBestGains, groupSessionsByVenue } from '../domain/sessionHistory';
 
 // Two devices can give laps the same index; the other keys make all devices agree on the order.
 const sortLaps = weakMapMemoize((laps) =>
@@ -60,3 +60,13 @@ export const selectSessionsByVenue = createSelector(
   ],
   (sessions, eventsById) => groupSessionsByVenue(listFinishedSessions(sessions), eventsById),
 );
+
+/** Selects by how much `session` beat the earlier ones of its car and venue, or null. */
+export const selectPersonalBestGainMs = (state, session) => {
+  const venue = selectSessionsByVenue(state, 'carId', session.carId).find(({ sessions }) =>
+    sessions.includes(session),
+  );
+  if (!venue) return null;
+  const history = venue.sessions.slice(venue.sessions.indexOf(session));
+  return computePersonalBestGains(history.map(({ id }) => selectBestLapMs(state, id)))[0];
+};

@@ -30,3 +30,6 @@ export const formatConsistency = (percent) => {
   const thousandths = Math.round(percent * 1000);
   return `${(Math.round(thousandths / 10) / 100).toFixed(2)}%`;
 };
+
+/** Formats a round value on a chart's axis as "20s" or "19.5s". */
+export const formatLapTimeTick = (ms) => `${ms / 1000}s`;

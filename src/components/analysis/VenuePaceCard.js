@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
+import DatedSessionRow from './DatedSessionRow';
 import { CARD_PADDING, SPACING } from '../../constants/layout';
 import { summarizePace } from '../../domain/sessionHistory';
 import useOpenSession from '../../hooks/useOpenSession';
 import { selectSessionAnalysis } from '../../store/sessionSelectors';
-import { formatShortDate } from '../../utils/dates';
 import { formatConsistency, formatLapTime } from '../../utils/lapTimes';
 import { formatCount } from '../../utils/text';
 import RowGroup from '../cards/RowGroup';
-import SessionRow from '../racing/SessionRow';
 import Button from '../ui/Button';
 import Figure from '../ui/Figure';
 import Text from '../ui/Text';
@@ -33,7 +32,7 @@ const VenuePaceCard = ({ venue: { name, sessions } }) => {
       <View style={styles.summary}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="bodyStrong" numberOfLines={2} style={styles.title}>
-            {name ?? 'No venue'}
+            {name}
           </Text>
           <Text variant="caption" color="secondaryText">
             {formatCount(sessions.length, 'session')}
@@ -46,12 +45,7 @@ const VenuePaceCard = ({ venue: { name, sessions } }) => {
         </View>
       </View>
       {sessions.slice(0, rowCount).map((session) => (
-        <SessionRow
-          key={session.id}
-          session={session}
-          detail={formatShortDate(session.startedAt)}
-          onPress={() => openSession(session)}
-        />
+        <DatedSessionRow key={session.id} session={session} onPress={() => openSession(session)} />
       ))}
       {sessions.length > rowCount && (
         <Button

@@ -1,0 +1,1 @@
+export const MAX_SESSION_LAP_COUNT = 5000;
