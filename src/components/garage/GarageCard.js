@@ -1,30 +1,50 @@
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { POWER_TYPES } from '../../constants/garage';
-import { getOptionLabel } from '../../utils/text';
+import { describeLastService, getCarPalette } from '../../domain/garage/carSummary';
+import { useRecordsByField } from '../../hooks/useRecords';
+import { formatNumber } from '../../utils/numbers';
+import { getOptionLabel, joinDetails } from '../../utils/text';
 import BuggyArtwork from '../artwork/BuggyArtwork';
 import PhotoCard from '../cards/PhotoCard';
 import Badge from '../ui/Badge';
 import Text from '../ui/Text';
 
-const GarageCard = ({ car, onPress }) => (
-  <PhotoCard
-    photoPath={car.photoPaths[0]}
-    artwork={<BuggyArtwork style={styles.artwork} />}
-    topStart={
-      <>
-        {Boolean(car.scale) && <Badge label={car.scale} tone="onPhoto" />}
-        <Badge label={getOptionLabel(POWER_TYPES, car.powerType)} tone="onPhoto" />
-      </>
-    }
-    bottom={
-      <Text variant="title" color="onBrand" numberOfLines={1}>
-        {car.name}
-      </Text>
-    }
-    onPress={onPress}
-  />
-);
+const GarageCard = ({ car, dueCount, onPress }) => {
+  const logs = useRecordsByField('maintenanceLogs', 'carId', car.id);
+  const lastService = useMemo(() => describeLastService(logs), [logs]);
+  const palette = getCarPalette(car.id);
+  const powerType = getOptionLabel(POWER_TYPES, car.powerType);
+  const dueLabel = dueCount > 0 && `${formatNumber(dueCount)} due`;
+
+  return (
+    <PhotoCard
+      aria-label={joinDetails(car.name, car.scale, powerType, lastService, dueLabel)}
+      photoPath={car.photoPaths[0]}
+      palette={palette}
+      artwork={<BuggyArtwork color={palette.body} style={styles.artwork} />}
+      topStart={
+        <>
+          {Boolean(car.scale) && <Badge label={car.scale} tone="onPhoto" />}
+          <Badge label={powerType} tone="onPhoto" />
+        </>
+      }
+      topEnd={dueLabel && <Badge label={dueLabel} />}
+      bottom={
+        <>
+          <Text variant="title" color="onBrand" numberOfLines={1}>
+            {car.name}
+          </Text>
+          <Text variant="caption" color="onBrandSecondary" numberOfLines={1}>
+            {lastService}
+          </Text>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   artwork: { width: '74%', marginBottom: '7%' },

@@ -1,9 +1,11 @@
 // What the log form starts with and suggests.
 import { descending, greatest, sort } from 'd3-array';
 
-import { COMMON_LOG_TITLES } from '../../constants/garage';
+import { COMMON_LOG_TITLES, LOG_CATEGORIES } from '../../constants/garage';
 
 export const DEFAULT_LOG_CATEGORY = 'service';
+
+export const getLogCategory = (category) => LOG_CATEGORIES.find(({ value }) => value === category);
 
 /** Photos are not repeated: they show the earlier job. */
 export const buildRepeatedLogValues = ({ category, title, notes, cost, runMinutes, parts }) => ({

@@ -1,86 +1,94 @@
-import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { sort } from 'd3-array';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import CarFormSheet from '../../components/garage/CarFormSheet';
+import CarHero from '../../components/garage/CarHero';
+import CarToolbar from '../../components/garage/CarToolbar';
+import EmptySectionView from '../../components/garage/EmptySectionView';
+import HistoryRow from '../../components/garage/HistoryRow';
 import LogFormSheet from '../../components/garage/LogFormSheet';
+import LogSheet from '../../components/garage/LogSheet';
 import GroupedList from '../../components/layout/GroupedList';
-import Header from '../../components/layout/Header';
 import MissingRecordScreen from '../../components/layout/MissingRecordScreen';
 import Screen from '../../components/layout/Screen';
+import SyncBanner from '../../components/overlays/SyncBanner';
+import ReminderRows from '../../components/reminders/ReminderRows';
 import AddButton from '../../components/ui/AddButton';
 import ChipGroup from '../../components/ui/ChipGroup';
-import EmptyView from '../../components/ui/EmptyView';
-import IconButton from '../../components/ui/IconButton';
-import ListRow from '../../components/ui/ListRow';
 import { LOG_CATEGORIES } from '../../constants/garage';
-import { useRecord, useRecordsByField } from '../../hooks/useRecords';
-import { selectUser } from '../../store/auth/authSlice';
-import { formatShortDate } from '../../utils/dates';
-import { formatMoney, toMinorUnits } from '../../utils/money';
+import { SCREEN_GUTTER, SPACING } from '../../constants/layout';
+import { groupByMonth } from '../../domain/garage/history';
+import { DEFAULT_LOG_CATEGORY } from '../../domain/garage/logValues';
+import { useRecord } from '../../hooks/useRecords';
+import { selectCarHistory } from '../../store/garage/garageSelectors';
+
+const SECTION_OPTIONS = [{ value: null, label: 'History' }, ...LOG_CATEGORIES];
+
+const filterByCategory = (entries, category) =>
+  category === null ? entries : entries.filter(({ record }) => record.category === category);
 
 const CarScreen = ({ route }) => {
   const { carId } = route.params;
   const car = useRecord('cars', carId);
-  const logs = useRecordsByField('maintenanceLogs', 'carId', carId);
-  const { currency } = useSelector(selectUser);
-  const [category, setCategory] = useState('service');
-  const [sheet, setSheet] = useState(null);
-  const closeSheet = () => setSheet(null);
+  const entries = useSelector((state) => selectCarHistory(state, carId));
+  const [category, setCategory] = useState(null);
+  const [openLogId, setOpenLogId] = useState(null);
+  const [isAddingLog, setIsAddingLog] = useState(false);
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const sections = useMemo(
+    () => groupByMonth(filterByCategory(entries, category)),
+    [entries, category],
+  );
+  const openLogForm = () => setIsAddingLog(true);
 
   if (!car) return <MissingRecordScreen table="cars" noun="car" />;
 
-  const { icon } = LOG_CATEGORIES.find(({ value }) => value === category);
-  const categoryLogs = logs.filter((log) => log.category === category);
-
-  return (
-    <Screen
-      header={
-        <Header
-          title={car.name}
-          actions={
-            <IconButton icon={faPen} label="Edit car" onPress={() => setSheet({ type: 'car' })} />
-          }
-        >
+  const listHeader = (
+    <>
+      <View style={styles.hero}>
+        <CarHero car={car}>
           <ChipGroup
             label="Section"
-            options={LOG_CATEGORIES}
+            options={SECTION_OPTIONS}
             value={category}
             isScrollable
             isOnBrand
             onChange={setCategory}
           />
-        </Header>
-      }
-    >
+        </CarHero>
+        <SyncBanner />
+      </View>
+      {category === null && <ReminderRows carId={carId} />}
+    </>
+  );
+
+  return (
+    <Screen header={<CarToolbar car={car} scrollOffset={scrollOffset} />} hasSyncBanner={false}>
       <GroupedList
-        sections={[{ key: category, data: sort(categoryLogs, (log) => log.date).reverse() }]}
-        renderRow={(log) => (
-          <ListRow
-            icon={icon}
-            title={log.title}
-            subtitle={formatShortDate(log.date)}
-            value={log.cost && formatMoney(toMinorUnits(log.cost), currency)}
-            onPress={() => setSheet({ type: 'log', log })}
-          />
-        )}
-        emptyView={
-          <EmptyView
-            icon={icon}
-            title="No entries yet"
-            message="Log the work you do on this car."
-          />
-        }
+        sections={sections}
+        header={listHeader}
+        renderRow={(entry) => <HistoryRow entry={entry} onOpenLog={setOpenLogId} />}
+        emptyView={<EmptySectionView category={category} onAdd={openLogForm} />}
         hasAddButton
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => scrollOffset.setValue(nativeEvent.contentOffset.y)}
       />
-      <AddButton label="Add a log entry" onPress={() => setSheet({ type: 'log' })} />
-      {sheet?.type === 'car' && <CarFormSheet car={car} onClose={closeSheet} />}
-      {sheet?.type === 'log' && (
-        <LogFormSheet car={car} log={sheet.log} newLogValues={{ category }} onClose={closeSheet} />
+      <AddButton label="Add a log entry" onPress={openLogForm} />
+      {openLogId && <LogSheet car={car} logId={openLogId} onClose={() => setOpenLogId(null)} />}
+      {isAddingLog && (
+        <LogFormSheet
+          car={car}
+          newLogValues={{ category: category ?? DEFAULT_LOG_CATEGORY }}
+          onClose={() => setIsAddingLog(false)}
+        />
       )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  // Extends over the list's padding, to the edges of the screen.
+  hero: { marginTop: -SCREEN_GUTTER, marginHorizontal: -SCREEN_GUTTER, marginBottom: SPACING.xs },
+});
 
 export default CarScreen;

@@ -1,7 +1,8 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { sort } from 'd3-array';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import BuggyArtwork from '../../components/artwork/BuggyArtwork';
 import CarFormSheet from '../../components/garage/CarFormSheet';
@@ -9,18 +10,26 @@ import GarageCard from '../../components/garage/GarageCard';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
 import useScreenScrollProps from '../../components/layout/useScreenScrollProps';
+import ReminderRows from '../../components/reminders/ReminderRows';
 import AddButton from '../../components/ui/AddButton';
 import EmptyView from '../../components/ui/EmptyView';
+import IconButton from '../../components/ui/IconButton';
 import LoadingView from '../../components/ui/LoadingView';
 import { SPACING } from '../../constants/layout';
 import { useIsTableLoaded, useRecords } from '../../hooks/useRecords';
+import useReminderItems from '../../hooks/useReminderItems';
 
 const GarageScreen = ({ navigation }) => {
   const cars = sort(useRecords('cars'), (car) => car.createdAt);
   const isLoaded = useIsTableLoaded('cars');
+  const dueItems = useReminderItems().filter(({ state }) => state === 'fired');
   const [isAddingCar, setIsAddingCar] = useState(false);
   const scrollProps = useScreenScrollProps({ hasAddButton: cars.length > 0, gap: SPACING.md });
   const openCarForm = () => setIsAddingCar(true);
+
+  const remindersButton = (
+    <IconButton icon={faBell} label="Reminders" onPress={() => navigation.navigate('Reminders')} />
+  );
 
   const emptyView = (
     <EmptyView
@@ -32,12 +41,18 @@ const GarageScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen header={<Header title="Garage" isTab />}>
+    <Screen header={<Header title="Garage" isTab actions={remindersButton} />}>
       <FlatList
         data={cars}
         renderItem={({ item: car }) => (
-          <GarageCard car={car} onPress={() => navigation.navigate('Car', { carId: car.id })} />
+          <GarageCard
+            car={car}
+            dueCount={dueItems.filter(({ reminder }) => reminder.carId === car.id).length}
+            onPress={() => navigation.navigate('Car', { carId: car.id })}
+          />
         )}
+        ListHeaderComponent={<ReminderRows isDueOnly />}
+        ListHeaderComponentStyle={dueItems.length === 0 ? styles.emptyHeader : null}
         ListEmptyComponent={isLoaded ? emptyView : <LoadingView />}
         {...scrollProps}
       />
@@ -46,5 +61,10 @@ const GarageScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  // Cancels the list's gap. The header stays mounted, because it may hold an open sheet.
+  emptyHeader: { marginBottom: -SPACING.md },
+});
 
 export default GarageScreen;

@@ -1,9 +1,14 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { buildHistory } from '../../domain/garage/history';
 import { sumRunMinutes } from '../../domain/garage/runTime';
-import { selectRecordsByField } from '../records/recordSelectors';
+import { selectRecords, selectRecordsByField } from '../records/recordSelectors';
 
 const getRunMinutes = weakMapMemoize(sumRunMinutes);
+
+const getHistory = weakMapMemoize((logs, sessions, setups, allEvents, carId) =>
+  buildHistory({ carId, logs, sessions, setups, allEvents }),
+);
 
 export const selectCarLogs = (state, carId) =>
   selectRecordsByField(state, 'maintenanceLogs', 'carId', carId);
@@ -13,3 +18,13 @@ export const selectCarSessions = (state, carId) =>
 
 export const selectCarRunMinutes = (state, carId) =>
   getRunMinutes(selectCarLogs(state, carId)) + getRunMinutes(selectCarSessions(state, carId));
+
+/** Selects the car's history entries, newest first. */
+export const selectCarHistory = (state, carId) =>
+  getHistory(
+    selectCarLogs(state, carId),
+    selectCarSessions(state, carId),
+    selectRecordsByField(state, 'setups', 'carId', carId),
+    selectRecords(state, 'raceEvents'),
+    carId,
+  );
