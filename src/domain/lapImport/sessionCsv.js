@@ -1,10 +1,14 @@
 // Rostrum's own CSV. Times are plain seconds, which spreadsheets do not reformat.
 import { cumsum } from 'd3-array';
 
+import { normalizeHeading } from './headings';
+import { findTableHeader } from './tableHeader';
+import { readTableRuns } from './tableRuns';
 import { formatCsv } from '../../utils/csv';
 import { getExclusions } from '../lapAnalysis';
 
-const HEADINGS = ['Session', 'Lap', 'Lap time (s)', 'Total time (s)', 'Lap status'];
+const STATUS_HEADING = 'Lap status';
+const HEADINGS = ['Session', 'Lap', 'Lap time (s)', 'Total time (s)', STATUS_HEADING];
 const STATUS = {
   gridStart: 'grid start',
   firstCrossing: 'first crossing',
@@ -12,6 +16,10 @@ const STATUS = {
   included: 'included',
   outlier: 'outlier',
 };
+const EXCLUDED_BY_STATUS = new Map([
+  [STATUS.excluded, true],
+  [STATUS.included, false],
+]);
 
 const formatSeconds = (ms) => (ms / 1000).toFixed(3);
 
@@ -45,4 +53,20 @@ export const formatSessionCsv = ({ label, firstCrossingMs = null, firstCrossingI
       status,
     ]),
   ]);
+};
+
+export const readSessionCsv = (lines) => {
+  const header = findTableHeader(lines);
+  const statusIndex = header?.headings.indexOf(normalizeHeading(STATUS_HEADING)) ?? -1;
+  if (statusIndex < 0) return null;
+
+  const applyStatus = (lap) => {
+    const status = lap.cells[statusIndex]?.toLowerCase();
+    const isFirstCrossing = status === STATUS.gridStart || status === STATUS.firstCrossing;
+    return { ...lap, isFirstCrossing, excluded: EXCLUDED_BY_STATUS.get(status) };
+  };
+  return readTableRuns(lines, header).map(({ label, laps }) => ({
+    label,
+    laps: laps.map(applyStatus),
+  }));
 };

@@ -1,0 +1,29 @@
+// The text that LapMonitor shares: a result table, then per driver "Driver A:" and lines of
+// "Lap 1: <lap time> <total time>". Lap 0 is the first crossing and has only the total.
+import { matchLine, readLap } from './sourceText';
+
+const FIRST_CROSSING_LINE = /^lap\s+0:\s+(\S+)$/i;
+const LAP_LINE = /^lap\s+(\d+):\s+(\S+)\s+\S+$/i;
+const LAP_LABEL = /^lap\s+\d/i;
+
+const readLapLine = (line) => {
+  const firstCrossingMatch = FIRST_CROSSING_LINE.exec(line.text.trim());
+  if (firstCrossingMatch) {
+    return { ...readLap(firstCrossingMatch[1], line.lineNumber, 0), isFirstCrossing: true };
+  }
+  const [, lapNumber, time] = matchLine(line, LAP_LINE);
+  return readLap(time, line.lineNumber, Number(lapNumber));
+};
+
+export const readLapMonitorText = (lines) => {
+  const hasLine = (pattern) => lines.some(({ text }) => pattern.test(text.trim()));
+  if (!hasLine(FIRST_CROSSING_LINE) || !hasLine(LAP_LINE)) return null;
+
+  const runs = [{ laps: [] }];
+  for (const line of lines) {
+    const text = line.text.trim();
+    if (LAP_LABEL.test(text)) runs[runs.length - 1].laps.push(readLapLine(line));
+    else if (text.endsWith(':')) runs.push({ label: text.slice(0, -1), laps: [] });
+  }
+  return runs;
+};

@@ -1,0 +1,82 @@
+// Lap times as people type them. A title starts a run, and summary lines are skipped.
+import { findLapColumnIndex, rejectCumulativeTimes } from './cumulativeTimes';
+import { isCumulativeHeading, isLapTimeHeading, normalizeHeading } from './headings';
+import { readPlainListLine } from './plainListLine';
+import { rejectStrayLapNumbers, resolveBareLapNumbers } from './plainListNumbers';
+import { createLineError, isSummaryLabel } from './sourceText';
+import { containsTime } from './timeText';
+
+const BLANK_OR_RULE = /^[\s,;|"'=_*`:–—-]*$/;
+// "14 laps" or "14/5:01.053".
+const RESULT_LINE = /^\d{1,4}( laps?\b|\/\d{1,3}:\d\d)/i;
+const LAP_LINE_START = /^(\W{0,3}\d|(laps?|l|(lap ?)?times?)[\s:#]{0,9}\d)/i;
+// A date with an optional time of day, a time of day, or a scale such as "1/10 Buggy".
+const TITLE_NUMBERS =
+  /\b(\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-](19|20)\d\d)([ T]\d\d?:\d\d(:\d\d)?)?|\b\d\d?:\d\d(:\d\d)? ?[ap]m\b|\b1\/\d\d?(?= [a-z])/gi;
+const COLUMN_SEPARATOR = /[\t;,|]/;
+
+const isSummaryLine = (text) => RESULT_LINE.test(text) || (isSummaryLabel(text) && /\d/.test(text));
+
+const isTitleLine = (text) => {
+  const remainder = text.replace(TITLE_NUMBERS, '');
+  return !containsTime(remainder) && !LAP_LINE_START.test(remainder);
+};
+
+/** Returns `{title, rows}` per run, where `title` is the `{lineNumber, value}` above it, if any. */
+const splitBlocks = (lines) => {
+  const blocks = [];
+  let title;
+  for (const { lineNumber, text: untrimmedText } of lines) {
+    const text = untrimmedText.trim();
+    if (BLANK_OR_RULE.test(text) || isSummaryLine(text)) continue;
+    if (isTitleLine(text)) {
+      title = { lineNumber, value: text };
+      continue;
+    }
+    // In a list that began without a title, a word between laps replaces a time.
+    if (title && blocks.length > 0 && !blocks[0].title) {
+      throw createLineError('unreadable_time', title);
+    }
+    if (title || blocks.length === 0) blocks.push({ title, rows: [] });
+    blocks[blocks.length - 1].rows.push(readPlainListLine({ lineNumber, text }));
+    title = undefined;
+  }
+  return blocks;
+};
+
+/** Throws when the title says that the values below it are not lap times. */
+const checkTitle = (title, firstRow) => {
+  const headings = title.value.split(COLUMN_SEPARATOR).map(normalizeHeading).filter(Boolean);
+  const value = firstRow[firstRow.length - 1];
+  if (headings.some(isCumulativeHeading)) throw createLineError('cumulative_times', value);
+  if (isSummaryLabel(title.value)) throw createLineError('summary_figure', value);
+  if (headings.length > 1 && headings.length === firstRow.length) {
+    throw createLineError('ambiguous_column', title);
+  }
+};
+
+const checkOneTimePerLapNumber = (row) => {
+  const extraLap = row[0].lapNumber !== undefined && row.find((lap) => lap.lapNumber === undefined);
+  if (extraLap) throw createLineError('several_times', extraLap);
+};
+
+const readBlockLaps = ({ title, rows: sourceRows }) => {
+  const rows = resolveBareLapNumbers(sourceRows);
+  const lapColumnIndex = findLapColumnIndex(rows);
+  if (lapColumnIndex !== undefined) {
+    return rows.map((row) => ({ ...row[lapColumnIndex], lapNumber: row[0].lapNumber }));
+  }
+
+  if (title) checkTitle(title, sourceRows[0]);
+  rows.forEach(checkOneTimePerLapNumber);
+  const laps = rows.flat();
+  rejectStrayLapNumbers(laps);
+  if (!title || !isLapTimeHeading(normalizeHeading(title.value))) rejectCumulativeTimes(laps);
+  return laps;
+};
+
+export const readPlainList = (lines) =>
+  splitBlocks(lines).map((block) => ({
+    label: block.title?.value.replace(/:$/, ''),
+    laps: readBlockLaps(block),
+  }));

@@ -1,0 +1,56 @@
+// Decides which bare integers of a plain list are lap numbers. A row is the SourceLaps of one line.
+import { quantileSorted, sort } from 'd3-array';
+
+import { createLineError } from './sourceText';
+import { isIntegerText } from './timeText';
+
+const MIN_INTEGER_TIME_RATIO = 0.75;
+
+const isBareInteger = (lap) => lap.lapNumber === undefined && isIntegerText(lap.value);
+
+const setLapNumber = ({ ms, value, lineNumber }, numberLap) => ({
+  ms,
+  value,
+  lineNumber,
+  lapNumber: Number(numberLap.value),
+});
+
+/** Reads "1 20.15 2 20.30" as two numbered laps, and "2 20.30 40.45" as two times of lap 2. */
+const applyLapNumbers = (row) => {
+  const [numberLap] = row;
+  if (!isBareInteger(numberLap)) return row;
+  if (row.length === 1) throw createLineError('ambiguous_number', numberLap);
+
+  const isPaired =
+    row.length % 2 === 0 && row.every((lap, index) => index % 2 === 1 || isBareInteger(lap));
+  return isPaired
+    ? row.flatMap((lap, index) => (index % 2 === 1 ? setLapNumber(lap, row[index - 1]) : []))
+    : [setLapNumber(row[1], numberLap)].concat(row.slice(2));
+};
+
+const hasBareLapNumbers = (rows) => {
+  const [firstLap, secondLap] = rows[0];
+  if (!secondLap || !isBareInteger(firstLap)) return false;
+  // No lap takes 0 or 1 seconds.
+  if (Number(firstLap.value) <= 1) return true;
+  return (
+    rows.length > 1 &&
+    rows.every((row) => row.length > 1 && isBareInteger(row[0])) &&
+    rows.some((row) => !isIntegerText(row[1].value))
+  );
+};
+
+export const resolveBareLapNumbers = (rows) =>
+  hasBareLapNumbers(rows) ? rows.map(applyLapNumbers) : rows;
+
+/** Throws for the 2 in "20.15 2 20.30": an integer before a time, and far below the other times. */
+export const rejectStrayLapNumbers = (laps) => {
+  const candidates = laps.filter(
+    (lap, index) => isBareInteger(lap) && laps[index + 1] && !isIntegerText(laps[index + 1].value),
+  );
+  if (candidates.length === 0) return;
+
+  const medianMs = quantileSorted(sort(laps.map((lap) => lap.ms)), 0.5);
+  const strayLap = candidates.find((lap) => lap.ms < MIN_INTEGER_TIME_RATIO * medianMs);
+  if (strayLap) throw createLineError('ambiguous_number', strayLap);
+};

@@ -1,0 +1,16 @@
+// Any delimited table with a lap time column.
+import { rejectCumulativeTimes } from './cumulativeTimes';
+import { isLapTimeHeading } from './headings';
+import { findTableHeader } from './tableHeader';
+import { readTableRuns } from './tableRuns';
+
+export const readSpreadsheetCsv = (lines) => {
+  const header = findTableHeader(lines);
+  if (!header) return null;
+
+  const runs = readTableRuns(lines, header);
+  if (!isLapTimeHeading(header.headings[header.timeIndex])) {
+    runs.forEach(({ laps }) => rejectCumulativeTimes(laps));
+  }
+  return runs;
+};
