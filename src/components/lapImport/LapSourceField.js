@@ -1,0 +1,90 @@
+import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
+import { faPaste } from '@fortawesome/free-solid-svg-icons/faPaste';
+import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
+import { faTable } from '@fortawesome/free-solid-svg-icons/faTable';
+import { faTowerBroadcast } from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import AttachmentCard from './AttachmentCard';
+import LapTextInput from './LapTextInput';
+import useLapSource from './useLapSource';
+import FieldRow from '../forms/FieldRow';
+import MenuSheet from '../modals/MenuSheet';
+import Button from '../ui/Button';
+import Notice from '../ui/Notice';
+
+const FILE_SOURCES = [
+  {
+    source: 'lapMonitor',
+    icon: faStopwatch,
+    title: 'LapMonitor',
+    subtitle: 'A race exported as JSON',
+  },
+  {
+    source: 'mylaps',
+    icon: faTowerBroadcast,
+    title: 'MYLAPS',
+    subtitle: 'A practice CSV, as downloaded',
+  },
+  {
+    source: 'text',
+    icon: faTable,
+    title: 'Spreadsheet or text',
+    subtitle: "Any other CSV or text file, and Rostrum's own",
+  },
+];
+
+/** Holds `text` and `attachment`. `validate` is the form's rule for both. */
+const LapSourceField = ({ errorMessage, validate }) => {
+  const {
+    field: { ref: formRef, value: text },
+  } = useController({ name: 'text', rules: { validate } });
+  const attachment = useWatch({ name: 'attachment' });
+  const lapSource = useLapSource();
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+
+  const sourceItems = FILE_SOURCES.map(({ source, ...item }) => ({
+    ...item,
+    onPress: () => lapSource.pickFile({ source, title: item.title }),
+  }));
+
+  return (
+    <>
+      <FieldRow>
+        <Button label="Paste" icon={faPaste} variant="highlight" onPress={lapSource.pasteText} />
+        <Button
+          label="Open file"
+          icon={faFileImport}
+          variant="outline"
+          onPress={() => setIsChoosingSource(true)}
+        />
+      </FieldRow>
+      {lapSource.errorMessage && <Notice tone="danger">{lapSource.errorMessage}</Notice>}
+      {attachment ? (
+        <AttachmentCard
+          attachment={attachment}
+          errorMessage={errorMessage}
+          onEdit={lapSource.canEditAttachment ? lapSource.editAttachment : undefined}
+          onRemove={lapSource.removeAttachment}
+        />
+      ) : (
+        <LapTextInput
+          ref={formRef}
+          text={text}
+          errorMessage={errorMessage}
+          onChangeText={lapSource.setText}
+        />
+      )}
+      {isChoosingSource && (
+        <MenuSheet
+          title="Where is the file from?"
+          items={sourceItems}
+          onClose={() => setIsChoosingSource(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default LapSourceField;

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import PreviewLapGrid from './PreviewLapGrid';
+import { CARD_PADDING, SPACING } from '../../constants/layout';
+import { analyzeLaps, computeResult } from '../../domain/lapAnalysis';
+import { buildLapRows, prependFirstCrossingRow } from '../../domain/lapRows';
+import useThemedStyles from '../../hooks/useThemedStyles';
+import { formatConsistency, formatLapTime, formatResult } from '../../utils/lapTimes';
+import { formatCount } from '../../utils/text';
+import RowGroup from '../cards/RowGroup';
+import Badge from '../ui/Badge';
+import Figure from '../ui/Figure';
+
+/** Shows the result and figures of the session as `plan` leaves it, and the laps that it adds. */
+const PreviewCard = ({ plan: { firstCrossing, laps, newLaps } }) => {
+  const styles = useThemedStyles(buildStyles);
+  const { bestMs, averageMs, consistencyPercent } = analyzeLaps(laps);
+  const lapRows = buildLapRows(firstCrossing, laps);
+  const isAppending = newLaps.length < laps.length;
+  const rows = isAppending
+    ? lapRows.slice(-newLaps.length)
+    : prependFirstCrossingRow(firstCrossing, lapRows);
+
+  return (
+    <RowGroup>
+      <View style={styles.result}>
+        <Figure
+          label="Laps / time"
+          value={formatResult(computeResult(firstCrossing, laps))}
+          variant="figureLarge"
+          isOnBrand
+        />
+        <Badge
+          label={isAppending ? `Adds ${formatCount(newLaps.length, 'lap')}` : 'Preview'}
+          style={styles.badge}
+        />
+      </View>
+      <View style={styles.figures}>
+        <Figure
+          label="Best lap"
+          value={formatLapTime(bestMs)}
+          color="bestLap"
+          style={styles.figure}
+        />
+        <Figure label="Average" value={formatLapTime(averageMs)} style={styles.figure} />
+        <Figure
+          label="Consistency"
+          value={formatConsistency(consistencyPercent)}
+          style={styles.figure}
+        />
+      </View>
+      <PreviewLapGrid rows={rows} />
+    </RowGroup>
+  );
+};
+
+const buildStyles = ({ colors }) => ({
+  result: { padding: CARD_PADDING, paddingTop: SPACING.sm, backgroundColor: colors.brand },
+  badge: { position: 'absolute', right: CARD_PADDING, bottom: SPACING.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, padding: CARD_PADDING },
+  figure: { minWidth: '33.3%' },
+});
+
+export default memo(PreviewCard);

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { describeImportError } from '../../domain/lapImport/errorMessages';
+import { decodeLapFile } from '../../domain/lapImport/fileSources';
+import { checkImportSize } from '../../domain/lapImport/limits';
+import CodedError from '../../utils/CodedError';
+
+// A native text input becomes unresponsive with much more.
+const MAX_EDITABLE_LENGTH = 30_000;
+
+/**
+ * Fills the form's `text` and `attachment` (`{name, text, sourceName?}`). An attachment takes
+ * precedence and leaves the typed text intact. `errorMessage` reports a failed paste or pick.
+ */
+const useLapSource = () => {
+  const { clipboard, documentPicker } = useServices();
+  const { getValues, setValue } = useFormContext();
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  const setSource = (name, value) => {
+    setErrorMessage(null);
+    setValue('runIndex', 0);
+    setValue(name, value, { shouldDirty: true });
+  };
+
+  const setAttachment = (attachment) => {
+    setValue('gridStartChoice', null);
+    setSource('attachment', attachment);
+  };
+
+  const appendText = (text) => {
+    const typedText = getValues('text').trimEnd();
+    setAttachment(null);
+    setSource('text', typedText ? `${typedText}\n${text}` : text);
+  };
+
+  const readClipboard = async () => {
+    const text = await clipboard.readText();
+    checkImportSize(text.length);
+    if (!text.trim()) throw new CodedError('empty_clipboard', 'clipboard contains no text');
+    if (text.length > MAX_EDITABLE_LENGTH) setAttachment({ name: 'Pasted text', text });
+    else appendText(text);
+  };
+
+  const readFile = async ({ source, title }) => {
+    const file = await documentPicker.pickDocument();
+    if (!file) return;
+    checkImportSize(file.sizeBytes);
+    const text = decodeLapFile(await documentPicker.readBytes(file.uri), source);
+    setAttachment({ name: file.name, text, sourceName: title });
+  };
+
+  const reportFailure = (promise) => {
+    Keyboard.dismiss();
+    return promise.catch((error) => setErrorMessage(describeImportError(error)));
+  };
+
+  return {
+    errorMessage,
+    setText: (text) => setSource('text', text),
+    pasteText: () => reportFailure(readClipboard()),
+    pickFile: (fileSource) => reportFailure(readFile(fileSource)),
+    removeAttachment: () => setAttachment(null),
+    canEditAttachment: getValues('attachment')?.text.length <= MAX_EDITABLE_LENGTH,
+    editAttachment: () => appendText(getValues('attachment').text),
+  };
+};
+
+export default useLapSource;
