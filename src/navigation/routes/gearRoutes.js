@@ -1,1 +1,7 @@
-export const GEAR_ROUTES = [];
+import GearItemScreen from '../../screens/gear/GearItemScreen';
+import ScannerScreen from '../../screens/gear/ScannerScreen';
+
+export const GEAR_ROUTES = [
+  { name: 'GearItem', component: GearItemScreen },
+  { name: 'Scanner', component: ScannerScreen },
+];
