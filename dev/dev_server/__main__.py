@@ -1,4 +1,4 @@
-"""Command line: `python -m dev_server [--database-suffix SUFFIX] {migrate,api}`."""
+"""Command line: `python -m dev_server [--database-suffix SUFFIX] {migrate,api,worker}`."""
 
 import argparse
 import sys
@@ -10,8 +10,10 @@ from sqlalchemy.exc import DBAPIError
 
 from dev_server.app import create_development_app
 from dev_server.databases import prepare_database
+from dev_server.senders import PrintingPushSender, RecordingMailSender
 from dev_server.settings import build_settings
 from rostrum.core.settings import Settings
+from rostrum.worker import run_worker
 
 
 def run_migrations(settings: Settings, arguments: argparse.Namespace) -> None:
@@ -30,6 +32,12 @@ def run_api(settings: Settings, arguments: argparse.Namespace) -> None:
     uvicorn.run(app, host=arguments.host, port=arguments.port, log_level=arguments.log_level)
 
 
+def run_development_worker(settings: Settings, _: argparse.Namespace) -> None:
+    run_worker(
+        settings, mail_sender=RecordingMailSender(settings), push_sender=PrintingPushSender()
+    )
+
+
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="dev_server")
     parser.add_argument("--database-suffix", default="", help="appended to the database name")
@@ -45,6 +53,9 @@ def parse_arguments() -> argparse.Namespace:
     api_command.add_argument("--log-level", default="info")
     api_command.add_argument("--preview-directory", type=Path, help="exported preview to serve")
     api_command.set_defaults(run_command=run_api)
+
+    worker_command = commands.add_parser("worker", help="run the scheduled jobs")
+    worker_command.set_defaults(run_command=run_development_worker)
     return parser.parse_args()
 
 

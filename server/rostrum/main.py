@@ -5,11 +5,14 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from rostrum.api import API_TITLE, API_VERSION, router
 from rostrum.core.body_limit import BodyLimitMiddleware
 from rostrum.core.database import create_database_engine
 from rostrum.core.error_handlers import add_error_handlers
+from rostrum.core.https_only import HttpsOnlyMiddleware
+from rostrum.core.mail import MailSender, SmtpMailSender
 from rostrum.core.settings import Settings
 from rostrum.files.schemas import MAX_UPLOAD_BYTES
 from rostrum.live.broker import EventBroker
@@ -25,7 +28,10 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.engine.dispose()
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
+def create_app(
+    settings: Settings | None = None, *, mail_sender: MailSender | None = None
+) -> FastAPI:
+    settings = settings or Settings()
     # The documentation pages are disabled because they load scripts from a third-party host.
     app = FastAPI(
         title=API_TITLE,
@@ -34,7 +40,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.state.settings = settings or Settings()
+    app.state.settings = settings
+    app.state.mail_sender = mail_sender or SmtpMailSender(settings)
     app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=1)
@@ -42,4 +49,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         BodyLimitMiddleware,
         max_bytes_by_path={"/sync/push": MAX_PUSH_BYTES, "/files": MAX_UPLOAD_BYTES},
     )
+    app.add_middleware(HttpsOnlyMiddleware)
+    # The last middleware runs first, so the others see the client's scheme and address.
+    trusted_hosts = [str(network) for network in settings.trusted_proxies]
+    app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=trusted_hosts)
     return app

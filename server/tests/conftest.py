@@ -5,6 +5,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
 from dev_server.databases import prepare_database
+from dev_server.senders import RecordingMailSender
 from dev_server.settings import build_settings
 from rostrum.auth import passwords
 from rostrum.main import create_app
@@ -28,8 +29,14 @@ def settings(tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-def client(settings):
-    with TestClient(create_app(settings), base_url="https://testserver") as client:
+def mail_sender(settings):
+    return RecordingMailSender(settings)
+
+
+@pytest.fixture(scope="session")
+def client(settings, mail_sender):
+    app = create_app(settings, mail_sender=mail_sender)
+    with TestClient(app, base_url="https://testserver") as client:
         yield client
 
 

@@ -35,8 +35,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "outbox_entries",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sent_token", sa.Text(), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", INSTANT, nullable=False),
         sa.PrimaryKeyConstraint("id"),

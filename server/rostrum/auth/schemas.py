@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, EmailStr, Field
 
 from rostrum.auth.passwords import MAX_PASSWORD_BYTES
-from rostrum.core.schemas import ApiSchema, CurrencyCode, Name
+from rostrum.core.schemas import ApiSchema, CurrencyCode, Name, ShortText
 from rostrum.sync.records.accounts import UserRecord
 
 
@@ -34,6 +34,16 @@ class LoginRequest(ApiSchema):
 
 class RefreshTokenRequest(ApiSchema):
     refresh_token: Secret
+
+
+class PasswordResetRequest(ApiSchema):
+    email: Email
+
+
+class ConfirmPasswordResetRequest(ApiSchema):
+    email: Email
+    code: ShortText
+    password: NewPassword
 
 
 class TokenPair(ApiSchema):

@@ -1,4 +1,4 @@
-"""Registration and password verification."""
+"""Registration and sign-in."""
 
 from uuid import UUID, uuid4
 
@@ -6,7 +6,8 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from rostrum.auth.passwords import hash_password, verify_password
+from rostrum.auth.credentials import verify_credential
+from rostrum.auth.passwords import hash_password
 from rostrum.core.errors import AuthenticationError, ConflictError
 from rostrum.models.accounts import Credential, User
 from rostrum.models.sync import Scope
@@ -44,12 +45,11 @@ def register_user(
 
 
 def authenticate_user(session: Session, *, email: str, password: str) -> UserRecord:
-    query = select(User).where(User.email == email, User.deletion_requested_at.is_(None))
-    user = session.scalar(query)
-    password_hash = session.get_one(Credential, user.id).password_hash if user else None
-    if not verify_password(password, password_hash) or user is None:
+    user_id = session.scalar(select(User.id).where(User.email == email))
+    is_verified = verify_credential(session, user_id=user_id, password=password)
+    if user_id is None or not is_verified:
         raise AuthenticationError("invalid_credentials", "email or password is incorrect")
-    return UserRecord.from_model(user)
+    return UserRecord.from_model(session.get_one(User, user_id))
 
 
 def get_active_user(session: Session, *, user_id: UUID) -> User:

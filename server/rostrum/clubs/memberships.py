@@ -1,5 +1,6 @@
 """Adds and removes members and changes roles. Every club keeps at least one admin."""
 
+from operator import itemgetter
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete
@@ -114,3 +115,14 @@ def leave_club(session: Session, *, club_id: UUID, user_id: UUID) -> None:
     else:
         delete_club(session, club_id=club_id)
         publish_record_changes(session, user_ids=[user_id])
+
+
+def ensure_other_admin(session: Session, *, club_id: UUID, user_id: UUID) -> None:
+    """Promote the member who joined first, if the user is the last admin and not alone."""
+    batch = lock_club(session, club_id=club_id, user_id=user_id)
+    membership = find_membership(batch, club_id=club_id, user_id=user_id)
+    if membership is None or has_other_admin(batch, membership):
+        return
+    if candidates := list_other_memberships(batch, membership):
+        write_role(batch, min(candidates, key=itemgetter("joined_at")), "admin")
+        batch.flush()

@@ -7,6 +7,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session
 
+from rostrum.core.mail import MailSender
 from rostrum.core.settings import Settings
 
 
@@ -21,10 +22,16 @@ def open_session(connection: HTTPConnection) -> Iterator[Session]:
         yield session
 
 
+async def get_mail_sender(connection: HTTPConnection) -> MailSender:
+    mail_sender: MailSender = connection.app.state.mail_sender
+    return mail_sender
+
+
 async def get_client_address(connection: HTTPConnection) -> str:
     return connection.client.host if connection.client else "unknown"
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
+AppMailSender = Annotated[MailSender, Depends(get_mail_sender)]
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -6,6 +6,7 @@ from fastapi.responses import FileResponse
 
 from rostrum.auth.dependencies import CurrentIdentity, create_authenticated_router
 from rostrum.core.dependencies import AppSettings, DatabaseSession
+from rostrum.core.errors import NotFoundError
 from rostrum.files import service
 from rostrum.files.schemas import UploadResponse
 
@@ -38,8 +39,11 @@ def download_file(
     file_id: UUID, identity: CurrentIdentity, session: DatabaseSession, settings: AppSettings
 ) -> FileResponse:
     stored_file = service.get_readable_file(session, file_id=file_id, user_id=identity.user_id)
+    content_path = service.get_content_path(settings.file_directory, file_id)
+    if not content_path.is_file():
+        raise NotFoundError("file_not_found", f"content of file {file_id} is missing")
     return FileResponse(
-        settings.file_directory / str(file_id),
+        content_path,
         media_type=stored_file.mime_type,
         headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
     )

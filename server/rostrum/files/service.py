@@ -10,7 +10,13 @@ from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from rostrum.core.errors import ConflictError, ForbiddenError, NotFoundError, TooLargeError
+from rostrum.core.errors import (
+    AuthenticationError,
+    ConflictError,
+    ForbiddenError,
+    NotFoundError,
+    TooLargeError,
+)
 from rostrum.files.content_types import detect_mime_type
 from rostrum.files.schemas import MAX_FILE_BYTES
 from rostrum.models.files import StoredFile
@@ -21,8 +27,14 @@ FILE_PATH_PREFIX = "files/"
 MAX_ACCOUNT_BYTES = 2 * 1024**3
 
 
+def get_content_path(file_directory: Path, file_id: UUID) -> Path:
+    return file_directory / str(file_id)
+
+
 def check_quota(session: Session, *, user_id: UUID) -> None:
-    query = select(func.sum(StoredFile.size_bytes)).where(StoredFile.uploader_id == user_id)
+    query = select(func.sum(StoredFile.size_bytes)).where(
+        StoredFile.uploader_id == user_id, StoredFile.scope_id.is_not(None)
+    )
     if session.execute(query).scalar_one() > MAX_ACCOUNT_BYTES:
         message = f"files of one account must total at most {MAX_ACCOUNT_BYTES} bytes"
         raise TooLargeError("quota_exceeded", message)
@@ -31,10 +43,15 @@ def check_quota(session: Session, *, user_id: UUID) -> None:
 def write_content(content: BinaryIO, destination: Path) -> None:
     destination.parent.mkdir(parents=True, exist_ok=True)
     content.seek(0)
-    with destination.open("wb") as output:
-        shutil.copyfileobj(content, output)
-        output.flush()
-        os.fsync(output.fileno())
+    try:
+        with destination.open("wb") as output:
+            shutil.copyfileobj(content, output)
+            output.flush()
+            os.fsync(output.fileno())
+    except OSError:
+        # The row is rolled back, so no job would ever find the partial content.
+        destination.unlink(missing_ok=True)
+        raise
 
 
 def store_file(
@@ -56,7 +73,8 @@ def store_file(
     mime_type = detect_mime_type(content)
 
     # The lock serializes the quota checks of one account.
-    session.get(Scope, user_scope_id, with_for_update=True)
+    if session.get(Scope, user_scope_id, with_for_update=True) is None:
+        raise AuthenticationError("account_deleted", f"user {user_id} is deleted")
     if scope_id not in get_readable_scope_ids(session, user_id=user_id):
         raise ForbiddenError("forbidden", f"user is not a member of club {club_id}")
 
@@ -70,7 +88,7 @@ def store_file(
     is_new = session.scalar(statement.on_conflict_do_nothing().returning(StoredFile.id))
     if is_new:
         check_quota(session, user_id=user_id)
-        write_content(content, file_directory / str(file_id))
+        write_content(content, get_content_path(file_directory, file_id))
     elif session.get_one(StoredFile, file_id).scope_id != scope_id:
         raise ConflictError("file_id_taken", f"id {file_id} is in use")
     return f"{FILE_PATH_PREFIX}{file_id}"

@@ -1,7 +1,7 @@
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rostrum.models.base import Model
@@ -24,8 +24,10 @@ class OutboxEntry(Model):
 
     __tablename__ = "outbox_entries"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     # Not a foreign key: the worker drops the entry of a message that was deleted meanwhile.
     message_id: Mapped[UUID]
+    # Devices are notified in token order, so a retry resumes after this token.
+    last_sent_token: Mapped[str] = mapped_column(default="")
     failure_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)

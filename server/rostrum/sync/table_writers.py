@@ -3,9 +3,10 @@
 from collections.abc import Callable
 from uuid import uuid4
 
+from rostrum.models.notifications import OutboxEntry
 from rostrum.sync.batch import RecordBatch
 from rostrum.sync.declarations import Row, SyncedTable
-from rostrum.sync.tables import CLUB_TASKS, GEAR_ITEMS, MEMBERSHIPS, RSVPS, USERS
+from rostrum.sync.tables import CLUB_TASKS, GEAR_ITEMS, MEMBERSHIPS, MESSAGES, RSVPS, USERS
 
 
 def write_user(batch: RecordBatch, row: Row) -> None:
@@ -39,11 +40,19 @@ def write_club_task(batch: RecordBatch, row: Row) -> None:
     batch.write_row(CLUB_TASKS, row if is_member else {**row, "assignee_id": None})
 
 
+def write_message(batch: RecordBatch, row: Row) -> None:
+    """Queue the push notification of a new message in the message's transaction."""
+    if batch.get_row(MESSAGES, row["id"]) is None:
+        batch.session.add(OutboxEntry(message_id=row["id"], next_attempt_at=batch.current_time))
+    batch.write_row(MESSAGES, row)
+
+
 TABLE_WRITERS: dict[SyncedTable, Callable[[RecordBatch, Row], None]] = {
     USERS: write_user,
     GEAR_ITEMS: write_gear_item,
     RSVPS: write_rsvp,
     CLUB_TASKS: write_club_task,
+    MESSAGES: write_message,
 }
 
 
