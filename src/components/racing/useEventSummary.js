@@ -1,0 +1,28 @@
+import { shallowEqual, useSelector } from 'react-redux';
+
+import { computeChecklistProgress } from '../../domain/checklists';
+import { findBestResult, findFinalPosition } from '../../domain/raceEvents';
+import useChecklistItems from '../../hooks/useChecklistItems';
+import { useRecordsByField } from '../../hooks/useRecords';
+import { selectSessionLaps } from '../../store/sessionSelectors';
+import { formatResult } from '../../utils/lapTimes';
+
+/** Returns what the Racing list shows of an event. Each value is undefined when there is none. */
+const useEventSummary = (eventId) => {
+  const items = useChecklistItems({ eventId });
+  const sessions = useRecordsByField('timingSessions', 'eventId', eventId);
+  const sessionLaps = useSelector(
+    (state) => sessions.map(({ id }) => selectSessionLaps(state, id)),
+    shallowEqual,
+  );
+  const bestResult = findBestResult(sessions, sessionLaps);
+  const finalPosition = findFinalPosition(sessions);
+
+  return {
+    checklistProgress: items.length > 0 ? computeChecklistProgress(items) : undefined,
+    resultText: bestResult && formatResult(bestResult),
+    positionText: finalPosition && `P${finalPosition}`,
+  };
+};
+
+export default useEventSummary;

@@ -1,0 +1,48 @@
+import { useDispatch } from 'react-redux';
+
+import LapButton from './LapButton';
+import MuteButton from './MuteButton';
+import RunDisplay from './RunDisplay';
+import StopButton from './StopButton';
+import TypeLapsButton from './TypeLapsButton';
+import { useServices } from '../../contexts/ServicesContext';
+import { evaluateUndo, getLapStartMs } from '../../domain/timer/timerRules';
+import { useIsTableLoaded } from '../../hooks/useRecords';
+import { finishRun, restoreLapStart, undoLastTap } from '../../store/timer/timerThunks';
+
+/** A running session on the device that times it. */
+const RecordingTimer = ({ run }) => {
+  const { session } = run;
+  const dispatch = useDispatch();
+  const { haptics } = useServices();
+  const areLapsLoaded = useIsTableLoaded('laps');
+
+  const handleUndo = () => {
+    dispatch(undoLastTap(session.id));
+    haptics.playSelection();
+  };
+
+  return (
+    <RunDisplay
+      run={run}
+      headerActions={
+        <>
+          <MuteButton />
+          <StopButton disabled={!areLapsLoaded} onStop={() => dispatch(finishRun(run))} />
+        </>
+      }
+      lapAction={
+        <TypeLapsButton
+          label="By hand"
+          session={session}
+          onSaved={() => dispatch(restoreLapStart(session.id, getLapStartMs(run)))}
+        />
+      }
+      onUndo={evaluateUndo(run) ? handleUndo : undefined}
+    >
+      <LapButton run={run} />
+    </RunDisplay>
+  );
+};
+
+export default RecordingTimer;
