@@ -38,7 +38,14 @@ const services = {
   printing,
   sharing,
   storage: needsLargeStorage ? largeStorage : AsyncStorage,
-  system: { ...system, openSettings: () => console.info('system.openSettings') },
+  system: {
+    ...system,
+    openSettings: () => console.info('system.openSettings'),
+    setColorScheme: (colorScheme) => {
+      document.documentElement.style.colorScheme =
+        colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+    },
+  },
 };
 
 // End-to-end tests and the browser console script the stand-ins through this global.

@@ -10,6 +10,8 @@ export const ERROR_MESSAGES = {
   server_error: 'Rostrum had a problem on its side. Try again in a moment.',
   database_unavailable: 'Rostrum is unavailable right now. Try again in a moment.',
   rate_limited: 'Too many tries. Wait 15 minutes, then try again.',
+  not_found: "That isn't available any more.",
+  download_failed: "The download didn't finish. Check your connection and this phone's free space.",
 
   invalid_credentials: "That e-mail and password don't match.",
   email_taken: 'That e-mail already has an account. Sign in instead.',
@@ -17,8 +19,11 @@ export const ERROR_MESSAGES = {
   token_expired: SIGNED_OUT_MESSAGE,
   session_revoked: SIGNED_OUT_MESSAGE,
   account_deleted: 'This account was deleted, and its data was removed from this phone.',
-  incorrect_password: "That password isn't right.",
+  erase_failed:
+    "You're signed out, but some data couldn't be removed from this phone. Uninstall Rostrum to remove it.",
+  incorrect_password: "That isn't your current password.",
   invalid_reset_code: "That code isn't right, or it has expired.",
+  reset_rate_limited: 'Too many codes were requested. Try again in an hour.',
 
   invalid_value: "One of the values isn't allowed.",
   forbidden: "You don't have permission to do that.",
@@ -35,5 +40,6 @@ export const ERROR_MESSAGES = {
 
   invalid_invite_code: "That code doesn't match a club. Check it with a club admin.",
   last_admin: 'A club needs an admin. Make another member an admin first.',
+  member_not_found: 'That driver is no longer in the club.',
   club_limit_exceeded: 'You can be in up to 20 clubs.',
 };

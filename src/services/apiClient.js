@@ -3,15 +3,19 @@ import { create as createAxios } from 'axios';
 import CodedError from '../utils/CodedError';
 
 const CREDENTIALS_KEY = 'rostrum.v1.credentials';
+const REFUSED_TOKENS_KEY = 'rostrum.v1.refusedTokens';
 const REQUEST_TIMEOUT_MS = 30_000;
 const TIMEOUT_ERROR_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+// For a response without a JSON body: one from a proxy, or one that was requested as bytes.
+const ERROR_CODES_BY_STATUS = { 404: 'not_found', 413: 'request_too_large', 429: 'rate_limited' };
 
 const convertError = ({ response, code, message }) => {
   if (!response) {
     return new CodedError(TIMEOUT_ERROR_CODES.includes(code) ? 'timeout' : 'unreachable', message);
   }
   const { data, status } = response;
-  return new CodedError(data?.code ?? 'server_error', data?.message ?? message, { status });
+  const errorCode = data?.code ?? ERROR_CODES_BY_STATUS[status] ?? 'server_error';
+  return new CodedError(errorCode, data?.message ?? message, { status });
 };
 
 /**
@@ -44,11 +48,12 @@ export const createApiClient = ({ baseUrl, secureStore, adapter }) => {
       // Stored before use: the server revokes the session when an outdated token is presented.
       if (session === activeSession) await storeCredentials(credentials);
       session.credentials = credentials;
-    } catch (error) {
-      if (error.status === 401 && session === activeSession) handleSessionEnd?.(error.code);
-      throw error;
-    } finally {
       session.pendingRefresh = null;
+    } catch (error) {
+      // A refusal is final: later requests of the session get it from `pendingRefresh`.
+      if (error.status !== 401) session.pendingRefresh = null;
+      else if (session === activeSession) handleSessionEnd?.(error.code);
+      throw error;
     }
   };
 
@@ -100,6 +105,14 @@ export const createApiClient = ({ baseUrl, secureStore, adapter }) => {
       activeSession = null;
       await secureStore.removeItem(CREDENTIALS_KEY);
     },
+
+    /** Returns the refresh tokens that the server has refused, by user id. */
+    loadRefusedTokens: async () => JSON.parse(await secureStore.getItem(REFUSED_TOKENS_KEY)) ?? {},
+
+    saveRefusedTokens: (tokensByUserId) =>
+      Object.keys(tokensByUserId).length > 0
+        ? secureStore.setItem(REFUSED_TOKENS_KEY, JSON.stringify(tokensByUserId))
+        : secureStore.removeItem(REFUSED_TOKENS_KEY),
 
     /** `listener` receives the error code when the server refuses a refresh. */
     setSessionEndListener: (listener) => {

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 const system = {
   createId: randomUUID,
@@ -10,6 +10,8 @@ const system = {
   /** 0 is Sunday. */
   getFirstWeekday: () => (getCalendars()[0].firstWeekday ?? 1) - 1,
   openSettings: () => Linking.openSettings(),
+  /** Applies `light` or `dark` to native pickers and dialogs. `unspecified` follows the phone. */
+  setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
 };
 
 export default system;

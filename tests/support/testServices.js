@@ -39,7 +39,7 @@ export const createTestServices = (server, previousServices = {}) => {
 
   return {
     ...createDeviceStandIns(),
-    api: createApiClient({ secureStore, adapter }),
+    api: createApiClient({ baseUrl: 'https://api.example.com', secureStore, adapter }),
     clipboard: { readText: jest.fn() },
     clock: { ...clock },
     connectivity,
@@ -64,6 +64,7 @@ export const createTestServices = (server, previousServices = {}) => {
       getCurrencyCode: () => 'USD',
       getFirstWeekday: () => 0,
       openSettings: jest.fn(),
+      setColorScheme: jest.fn(),
     },
   };
 };

@@ -12,6 +12,8 @@ const initialState = {
   deviceId: null,
   // The server's reason for ending the previous session.
   errorCode: null,
+  // The address of the user whose session the server ended, to prefill Sign-in.
+  email: null,
 };
 
 const authSlice = createSlice({

@@ -1,26 +1,37 @@
-import { signedIn, signedOut, startupFailed } from './authSlice';
+import { selectUser, signedIn, signedOut, startupFailed } from './authSlice';
+import { addRefusedToken, eraseDeletedAccounts, removeRefusedToken } from './refusedTokens';
 
 const DEVICE_ID_KEY = 'rostrum:v1:deviceId';
 
+/** A step can fail, such as unregistering without a signal, so each signed-out start repeats them. */
+const resetDeviceServices = ({ notifications, push, sharing }) =>
+  Promise.allSettled([notifications.cancelAll(), push.unregister(), sharing.clearCache()]);
+
 /** Restores the stored sign-in, without a connection. */
-export const restoreSignIn =
-  () =>
-  async (dispatch, _, { api, storage, userSession }) => {
-    try {
-      const deviceId = await storage.getItem(DEVICE_ID_KEY);
+export const restoreSignIn = () => async (dispatch, _, services) => {
+  const { api, storage, userSession } = services;
+  try {
+    const deviceId = await storage.getItem(DEVICE_ID_KEY);
+    if (!deviceId) {
       // iOS keeps secure-store values across a reinstall, which removes the device id.
-      if (!deviceId) await api.clearCredentials();
-      const credentials = await api.loadCredentials();
-      if (!credentials) {
-        dispatch(signedOut());
-        return;
-      }
+      await api.clearCredentials();
+      await api.saveRefusedTokens({});
+    }
+    const credentials = await api.loadCredentials();
+    if (credentials) {
       await userSession.open({ userId: credentials.userId });
       dispatch(signedIn({ userId: credentials.userId, deviceId }));
-    } catch {
-      dispatch(startupFailed());
+    } else {
+      dispatch(signedOut());
+      if (deviceId) resetDeviceServices(services);
     }
-  };
+  } catch {
+    dispatch(startupFailed());
+    return;
+  }
+  // After a failure the token is still stored, so the next start tries again.
+  await eraseDeletedAccounts(services).catch(() => {});
+};
 
 const authenticate =
   ({ url, data, isNewAccount }) =>
@@ -29,8 +40,15 @@ const authenticate =
     const { user, ...tokens } = await api.sendPublicRequest({ method: 'post', url, data });
     const deviceId = (await storage.getItem(DEVICE_ID_KEY)) ?? system.createId();
     await storage.setItem(DEVICE_ID_KEY, deviceId);
+    await removeRefusedToken(api, user.id);
     await api.saveCredentials({ userId: user.id, ...tokens });
-    await userSession.open({ userId: user.id, user, isNewAccount });
+    try {
+      await userSession.open({ userId: user.id, user, isNewAccount });
+    } catch {
+      // Also empties the store, so that a partly loaded state cannot reach another user.
+      dispatch(startupFailed());
+      return;
+    }
     dispatch(signedIn({ userId: user.id, deviceId }));
   };
 
@@ -47,11 +65,22 @@ export const createAccount =
 /** Returns to Sign-in. Without `shouldEraseData`, the queue is kept for the user's next sign-in. */
 const endSession =
   ({ shouldEraseData, errorCode = null }) =>
-  async (dispatch, _, { api, notifications, push, userSession }) => {
-    await userSession.close({ shouldEraseData });
-    await api.clearCredentials();
-    dispatch(signedOut({ errorCode }));
-    await Promise.allSettled([notifications.cancelAll(), push.unregister()]);
+  async (dispatch, getState, services) => {
+    const { api, userSession } = services;
+    const credentials = api.getCredentials();
+    // A deletion response and a refused refresh can both end the same session.
+    if (!credentials) return;
+
+    let outcome = { errorCode, email: shouldEraseData ? null : selectUser(getState()).email };
+    try {
+      // The credentials go last: after an interruption they let the next start finish a deletion.
+      await userSession.close({ shouldEraseData }).finally(api.clearCredentials);
+      if (!shouldEraseData) await addRefusedToken(api, credentials);
+    } catch {
+      if (shouldEraseData) outcome = { errorCode: 'erase_failed' };
+    }
+    dispatch(signedOut(outcome));
+    await resetDeviceServices(services);
   };
 
 export const signOut =
@@ -63,5 +92,17 @@ export const signOut =
     return dispatch(endSession({ shouldEraseData: true }));
   };
 
-export const handleRefusedRefresh = (errorCode) =>
-  endSession({ shouldEraseData: errorCode === 'account_deleted', errorCode });
+export const handleAccountDeletion = () =>
+  endSession({ shouldEraseData: true, errorCode: 'account_deleted' });
+
+export const handleRefusedRefresh =
+  (errorCode) =>
+  (dispatch, _, { userSession }) => {
+    // A request that was in flight at sign-out is refused too.
+    if (userSession.getSignal().aborted) return;
+    dispatch(
+      errorCode === 'account_deleted'
+        ? handleAccountDeletion()
+        : endSession({ shouldEraseData: false, errorCode }),
+    );
+  };
