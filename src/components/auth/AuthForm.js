@@ -1,29 +1,54 @@
-import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import useAsyncAction from '../../hooks/useAsyncAction';
-import Card from '../cards/Card';
+import { SPACING } from '../../constants/layout';
+import { OnBrandThemeProvider } from '../../contexts/ThemeContext';
+import useAccountForm from '../../hooks/useAccountForm';
 import Form from '../forms/Form';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 
-/** `children` are fields. After a failure the error shows with Retry, and the input is kept. */
-const AuthForm = ({ submitLabel, initialErrorMessage, onSubmit, children }) => {
-  const form = useForm();
-  const { runAction, isRunning, errorMessage } = useAsyncAction(onSubmit);
-  const submitForm = form.handleSubmit(runAction);
+/**
+ * `renderFields` receives the props that make the keyboard's Go key submit, for the last field.
+ * After a failure the error shows with Retry, and the input is kept. `children` follow the button.
+ */
+const AuthForm = ({
+  submitLabel,
+  defaultValues,
+  initialErrorMessage,
+  renderFields,
+  onSubmit,
+  children,
+}) => {
+  const { form, submitForm, isSubmitting, errorMessage } = useAccountForm({
+    defaultValues,
+    onSubmit,
+  });
   const visibleMessage = form.formState.isSubmitted ? errorMessage : initialErrorMessage;
 
   return (
     <Form form={form}>
-      <Card>{children}</Card>
+      <OnBrandThemeProvider>
+        {renderFields({ enterKeyHint: 'go', onSubmitEditing: submitForm })}
+      </OnBrandThemeProvider>
       {visibleMessage && (
         <Notice tone="danger" action={{ label: 'Retry', onPress: submitForm }}>
           {visibleMessage}
         </Notice>
       )}
-      <Button label={submitLabel} variant="highlight" isLoading={isRunning} onPress={submitForm} />
+      <Button
+        label={submitLabel}
+        variant="highlight"
+        isLoading={isSubmitting}
+        style={styles.submitButton}
+        onPress={submitForm}
+      />
+      {children}
     </Form>
   );
 };
+
+const styles = StyleSheet.create({
+  submitButton: { marginTop: SPACING.xs },
+});
 
 export default AuthForm;

@@ -1,14 +1,8 @@
-import ParsedField from '../forms/ParsedField';
+import AuthField from './AuthField';
+import { parseEmail } from '../../domain/credentials';
 
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-
-const parseEmail = (text) =>
-  EMAIL_PATTERN.test(text.trim())
-    ? { value: text.trim() }
-    : { errorMessage: 'Enter an address like name@example.com.' };
-
-const EmailField = () => (
-  <ParsedField
+const EmailField = (fieldProps) => (
+  <AuthField
     name="email"
     label="E-mail"
     inputMode="email"
@@ -18,6 +12,7 @@ const EmailField = () => (
     autoCorrect={false}
     requiredMessage="Enter your e-mail address."
     parseText={parseEmail}
+    {...fieldProps}
   />
 );
 

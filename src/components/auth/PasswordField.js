@@ -2,32 +2,30 @@ import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { useState } from 'react';
 
+import AuthField from './AuthField';
+import { validateNewPassword } from '../../domain/credentials';
 import ParsedField from '../forms/ParsedField';
 import IconButton from '../ui/IconButton';
 
-const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_BYTES = 72;
-
-const validateNewPassword = (password) => {
-  if ([...password].length < MIN_PASSWORD_LENGTH) {
-    return `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
-  }
-  const byteCount = new TextEncoder().encode(password).length;
-  return byteCount <= MAX_PASSWORD_BYTES || 'That password is too long.';
-};
-
-const PasswordField = ({ name = 'password', label = 'Password', isNew = false }) => {
+const PasswordField = ({
+  name = 'password',
+  label = 'Password',
+  isNew = false,
+  isOnBrand = false,
+  ...fieldProps
+}) => {
   const [isRevealed, setIsRevealed] = useState(false);
+  const Field = isOnBrand ? AuthField : ParsedField;
 
   return (
-    <ParsedField
+    <Field
       name={name}
       label={label}
       secureTextEntry={!isRevealed}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}
-      requiredMessage="Enter a password."
+      requiredMessage={isNew ? 'Choose a password.' : 'Enter your password.'}
       parseText={(value) => ({ value })}
       validate={isNew ? validateNewPassword : undefined}
       trailing={
@@ -38,6 +36,7 @@ const PasswordField = ({ name = 'password', label = 'Password', isNew = false })
           onPress={() => setIsRevealed(!isRevealed)}
         />
       }
+      {...fieldProps}
     />
   );
 };
