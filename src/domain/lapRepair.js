@@ -11,8 +11,9 @@ const getTimeMs = (run, lapIndex) =>
 
 const getMergedTimeMs = (run, lapIndex) => getTimeMs(run, lapIndex) + getTimeMs(run, lapIndex + 1);
 
-export const getMinimumTimeMs = (lapIndex) =>
-  lapIndex === FIRST_CROSSING_INDEX ? 0 : LAP_LIMITS.minimum;
+/** Returns the `{minimum, maximum}` of the time at `lapIndex`. */
+export const getTimeLimits = (lapIndex) =>
+  lapIndex === FIRST_CROSSING_INDEX ? RECORD_FIELDS.timingSessions.firstCrossingMs : LAP_LIMITS;
 
 /** Makes the stored `index` strictly ascending. Gaps are kept, so that few laps are rewritten. */
 const assignSortIndexes = (laps) => {
@@ -74,7 +75,7 @@ export const getAvailableRepairs = (run, lapIndex) => {
   const hasNextLap = lapIndex + 1 < run.laps.length;
   return {
     canInsert,
-    canSplit: canInsert && ms >= getMinimumTimeMs(lapIndex) + LAP_LIMITS.minimum,
+    canSplit: canInsert && ms >= getTimeLimits(lapIndex).minimum + LAP_LIMITS.minimum,
     canMerge: hasNextLap && getMergedTimeMs(run, lapIndex) <= LAP_LIMITS.maximum,
     canConvertToCrossing: lapIndex === 0 && run.firstCrossingMs === null,
     canConvertToLap: lapIndex === FIRST_CROSSING_INDEX && canInsert && ms >= LAP_LIMITS.minimum,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** `exclusions` maps a lap's position to the user's choice. */
 export const buildLaps = (lapTimesMs, exclusions = {}) =>

@@ -1,4 +1,5 @@
 import { faChartLine } from '@fortawesome/free-solid-svg-icons/faChartLine';
+import { faPaste } from '@fortawesome/free-solid-svg-icons/faPaste';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
@@ -13,6 +14,7 @@ import SessionChart from '../../components/analysis/SessionChart';
 import SessionDetails from '../../components/analysis/SessionDetails';
 import SessionHeader from '../../components/analysis/SessionHeader';
 import TimeLostNotice from '../../components/analysis/TimeLostNotice';
+import AddLapsSheet from '../../components/lapImport/AddLapsSheet';
 import GroupedList from '../../components/layout/GroupedList';
 import MissingRecordScreen from '../../components/layout/MissingRecordScreen';
 import Screen from '../../components/layout/Screen';
@@ -33,11 +35,13 @@ const SessionAnalysis = ({ session, navigation }) => {
   const listRows = areLapsLoaded ? prependFirstCrossingRow(session, lapRows) : [];
 
   const closeSheet = () => setSheet(null);
+  const openAddLaps = () => setSheet({ type: 'addLaps' });
   const openLapMenu = useCallback((row) => setSheet({ type: 'repair', row, step: 'menu' }), []);
   const openProgress = () =>
     navigation.navigate('Progress', { carId: session.carId, venueKey: getVenueKey(venue) });
 
   const menuItems = [
+    areLapsLoaded && { icon: faPaste, title: 'Add laps', onPress: openAddLaps },
     areLapsLoaded && {
       icon: faPen,
       title: 'Edit session',
@@ -66,6 +70,7 @@ const SessionAnalysis = ({ session, navigation }) => {
       icon={faStopwatch}
       title="No laps yet"
       message="Type the lap times, or paste them from the track's timing system."
+      action={{ label: 'Add laps', icon: faPaste, onPress: openAddLaps }}
     />
   );
 
@@ -82,6 +87,7 @@ const SessionAnalysis = ({ session, navigation }) => {
         emptyView={!areLapsLoaded && <LoadingView />}
         ListFooterComponent={areLapsLoaded ? <SessionDetails report={report} /> : null}
       />
+      {sheet?.type === 'addLaps' && <AddLapsSheet session={session} onClose={closeSheet} />}
       {sheet?.type === 'edit' && <SessionFormSheet session={session} onClose={closeSheet} />}
       {sheet?.type === 'delete' && <DeleteSessionDialog report={report} onClose={closeSheet} />}
       {sheet?.type === 'repair' && (

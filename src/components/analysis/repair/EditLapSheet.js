@@ -1,4 +1,4 @@
-import { editLap, getMinimumTimeMs } from '../../../domain/lapRepair';
+import { editLap, getTimeLimits } from '../../../domain/lapRepair';
 import LapTimeField from '../../forms/LapTimeField';
 import SwitchField from '../../forms/SwitchField';
 import FormSheet from '../../modals/FormSheet';
@@ -16,7 +16,7 @@ const EditLapSheet = ({ run, row, onSave, onClose }) => (
       name="ms"
       label={row.isFirstCrossing ? 'Time to the line' : 'Lap time'}
       hint={row.isFirstCrossing && 'From the start signal to the first crossing of the line.'}
-      minimumMs={getMinimumTimeMs(row.lapIndex)}
+      limits={getTimeLimits(row.lapIndex)}
       requiredMessage="Enter the time."
     />
     {row.isFirstCrossing && (

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import RECORD_FIELDS from '../../../constants/recordFields.json';
 import { getFirstLapNumber } from '../../../domain/lapAnalysis';
-import { getMinimumTimeMs, splitLap } from '../../../domain/lapRepair';
+import { getTimeLimits, splitLap } from '../../../domain/lapRepair';
 import { formatLapTime } from '../../../utils/lapTimes';
 import RowGroup from '../../cards/RowGroup';
 import LapTimeField from '../../forms/LapTimeField';
@@ -44,7 +44,7 @@ const SplitLapSheet = ({ run, row, onSave, onClose }) => {
         name="firstPartMs"
         label="First part"
         hint="The rest becomes the next lap, so the total time stays the same."
-        minimumMs={getMinimumTimeMs(row.lapIndex)}
+        limits={getTimeLimits(row.lapIndex)}
         requiredMessage="Enter the time."
         validate={validateFirstPart}
       />
