@@ -10,6 +10,7 @@ import { readPlainList } from './lapImport/plainList';
 import { readRaceCsv } from './lapImport/raceCsv';
 import { rejectResultTable } from './lapImport/resultTable';
 import { readSessionCsv } from './lapImport/sessionCsv';
+import { readSessionMessage } from './lapImport/sessionMessage';
 import { splitLines } from './lapImport/sourceText';
 import { readSpreadsheetCsv } from './lapImport/spreadsheetCsv';
 import CodedError from '../utils/CodedError';
@@ -20,6 +21,7 @@ export { isFirstLapPartial } from './lapImport/gridStart';
 const FORMAT_READERS = [
   readLapMonitorJson,
   readSessionCsv,
+  readSessionMessage,
   readLapMonitorText,
   readMyRcmReport,
   readLiveRcPractice,

@@ -2,6 +2,7 @@
 // "Lap 1: <lap time> <total time>". Lap 0 is the first crossing and has only the total.
 import { matchLine, readLap } from './sourceText';
 
+const RESULT_HEADER = /^driver\s*\|\s*laps\s*\|/i;
 const FIRST_CROSSING_LINE = /^lap\s+0:\s+(\S+)$/i;
 const LAP_LINE = /^lap\s+(\d+):\s+(\S+)\s+\S+$/i;
 const LAP_LABEL = /^lap\s+\d/i;
@@ -17,7 +18,8 @@ const readLapLine = (line) => {
 
 export const readLapMonitorText = (lines) => {
   const hasLine = (pattern) => lines.some(({ text }) => pattern.test(text.trim()));
-  if (!hasLine(FIRST_CROSSING_LINE) || !hasLine(LAP_LINE)) return null;
+  const isLapMonitorText = hasLine(LAP_LINE) && (hasLine(RESULT_HEADER) || hasLine(FIRST_CROSSING_LINE));
+  if (!isLapMonitorText) return null;
 
   const runs = [{ laps: [] }];
   for (const line of lines) {

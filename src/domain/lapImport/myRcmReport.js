@@ -3,6 +3,7 @@
 import { createLineError, readLap } from './sourceText';
 
 const TABLE_HEADER = /^\s*#\s?(nr|laps?)\b/i;
+const NUMBERED_ROW = /^\s*\d+\s/;
 const LAP_ROW = /^\s*\d+\s+\(\d+\)\s*\d/;
 const POSITION = /^\(\d+\)\s*/;
 
@@ -24,20 +25,28 @@ const readDriverNames = ({ text }) =>
     .slice(1)
     .map((name) => name.trim().replace(/^#\s*/, 'Car '));
 
+const addRowLaps = (line, runs) => {
+  const [lapNumber, ...cells] = splitRow(line, runs.length);
+  cells.forEach((cell, index) => {
+    const time = cell.trim().replace(POSITION, '');
+    if (time) runs[index].laps.push(readLap(time, line.lineNumber, Number(lapNumber)));
+  });
+};
+
 export const readMyRcmReport = (lines) => {
   if (!lines.some(({ text }) => LAP_ROW.test(text))) return null;
 
-  const tables = [[]];
+  const tables = [];
+  // A run per column of the current table; none between tables.
+  let runs = [];
   for (const line of lines) {
     if (TABLE_HEADER.test(line.text)) {
-      tables.push(readDriverNames(line).map((label) => ({ label, laps: [] })));
-    } else if (LAP_ROW.test(line.text)) {
-      const runs = tables[tables.length - 1];
-      const [lapNumber, ...cells] = splitRow(line, runs.length);
-      cells.forEach((cell, index) => {
-        const time = cell.trim().replace(POSITION, '');
-        if (time) runs[index].laps.push(readLap(time, line.lineNumber, Number(lapNumber)));
-      });
+      runs = readDriverNames(line).map((label) => ({ label, laps: [] }));
+      tables.push(runs);
+    } else if ((runs.length > 0 ? NUMBERED_ROW : LAP_ROW).test(line.text)) {
+      addRowLaps(line, runs);
+    } else {
+      runs = [];
     }
   }
   return tables.flat();

@@ -7,20 +7,29 @@ import { createLineError, isSummaryLabel } from './sourceText';
 import { containsTime } from './timeText';
 
 const BLANK_OR_RULE = /^[\s,;|"'=_*`:–—-]*$/;
-// "14 laps" or "14/5:01.053".
-const RESULT_LINE = /^\d{1,4}( laps?\b|\/\d{1,3}:\d\d)/i;
+// "14 laps", "Laps: 14" or "14/5:01.053".
+const RESULT_LINE = /^(\d{1,4} laps?\b|laps:? \d{1,4}$|\d{1,4}\/\d{1,3}:\d\d)/i;
+const LABEL_WITHOUT_FIGURE = /^(top \d{1,2}|best \d consec)?\D*$/i;
+// What people and spreadsheets write where a time is missing.
+const PLACEHOLDER = /^(n\/?a|nan|null|-?inf(inity)?|dn[fs]|#[a-z]\S*|\?+)$/i;
 const LAP_LINE_START = /^(\W{0,3}\d|(laps?|l|(lap ?)?times?)[\s:#]{0,9}\d)/i;
 // A date with an optional time of day, a time of day, or a scale such as "1/10 Buggy".
 const TITLE_NUMBERS =
   /\b(\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-](19|20)\d\d)([ T]\d\d?:\d\d(:\d\d)?)?|\b\d\d?:\d\d(:\d\d)? ?[ap]m\b|\b1\/\d\d?(?= [a-z])/gi;
 const COLUMN_SEPARATOR = /[\t;,|]/;
 
-const isSummaryLine = (text) => RESULT_LINE.test(text) || (isSummaryLabel(text) && /\d/.test(text));
+const isSummaryLine = (text) =>
+  RESULT_LINE.test(text) || (isSummaryLabel(text) && !LABEL_WITHOUT_FIGURE.test(text));
 
 const isTitleLine = (text) => {
   const remainder = text.replace(TITLE_NUMBERS, '');
-  return !containsTime(remainder) && !LAP_LINE_START.test(remainder);
+  return !containsTime(remainder) && !LAP_LINE_START.test(remainder) && !PLACEHOLDER.test(text);
 };
+
+const isLapTimeTitle = (title) => Boolean(title) && isLapTimeHeading(normalizeHeading(title.value));
+
+/** "Sent from my phone" is a footnote, whereas "crash" or "about 21" replaces a time. */
+const isFootnote = (text) => text.includes(' ') && !/\d$/.test(text.replace(TITLE_NUMBERS, ''));
 
 /** Returns `{title, rows}` per run, where `title` is the `{lineNumber, value}` above it, if any. */
 const splitBlocks = (lines) => {
@@ -33,13 +42,16 @@ const splitBlocks = (lines) => {
       title = { lineNumber, value: text };
       continue;
     }
-    // In a list that began without a title, a word between laps replaces a time.
-    if (title && blocks.length > 0 && !blocks[0].title) {
+    // Text between laps is a title only in a list whose first run has a name.
+    if (title && blocks.length > 0 && (!blocks[0].title || isLapTimeTitle(blocks[0].title))) {
       throw createLineError('unreadable_time', title);
     }
     if (title || blocks.length === 0) blocks.push({ title, rows: [] });
     blocks[blocks.length - 1].rows.push(readPlainListLine({ lineNumber, text }));
     title = undefined;
+  }
+  if (title && blocks.length > 0 && !isFootnote(title.value)) {
+    throw createLineError('unreadable_time', title);
   }
   return blocks;
 };
@@ -71,7 +83,7 @@ const readBlockLaps = ({ title, rows: sourceRows }) => {
   rows.forEach(checkOneTimePerLapNumber);
   const laps = rows.flat();
   rejectStrayLapNumbers(laps);
-  if (!title || !isLapTimeHeading(normalizeHeading(title.value))) rejectCumulativeTimes(laps);
+  if (!isLapTimeTitle(title)) rejectCumulativeTimes(laps);
   return laps;
 };
 

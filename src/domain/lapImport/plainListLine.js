@@ -3,7 +3,7 @@ import { createLineError, readLap } from './sourceText';
 import { isIntegerText } from './timeText';
 
 const SINGLE_TIME = /^[\d:]{1,8}[.,]\d{1,3}$/;
-const LINE_PREFIX = /^([-*•] |(laps|(lap ?)?times?):? ?(?=\d))/i;
+const LINE_PREFIX = /^([-*•] |(laps|times|lap ?times?):? ?(?=\d))/i;
 // "Lap 3", "L3" and "#3", then "3.", "3)" and "3:". Each is rewritten as the token "#3".
 const NAMED_LAP_NUMBER = /(?:\blap ?#?|\bl|#) ?(\d{1,6})(?:[.,]?(?: |$)|[:)=])/gi;
 const PUNCTUATED_LAP_NUMBER = /(^| )\(?(\d{1,6})(?:\)|[.:](?= ))/g;

@@ -17,7 +17,6 @@ import CodedError from '../../utils/CodedError';
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 // The byte order mark, zero-width characters and direction marks.
 const INVISIBLE_CHARACTERS = /[\uFEFF\u200B-\u200F\u2060]/g;
-const FIXED_WIDTH_SPACES = /[\u00A0\u2002-\u200A\u202F]/g;
 const SUMMARY_LABEL =
   /^(total|sum|subtotal|grand total|result|best|fastest|slowest|worst|average|avg|mean|median|top|consistency|ideal gap|std)\b/i;
 
@@ -25,7 +24,8 @@ const SUMMARY_LABEL =
 export const splitLines = (text) =>
   text
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(FIXED_WIDTH_SPACES, ' ')
+    // Converts no-break spaces and full-width digits.
+    .normalize('NFKC')
     .split(LINE_BREAK)
     .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }))
     .filter((line) => line.text.trim() !== '');

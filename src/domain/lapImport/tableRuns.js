@@ -42,7 +42,8 @@ const readRow = ({ lineNumber, cells }, { delimiter, headings, timeIndex }, lapN
     const isRepeatedHeader = normalizeHeading(value) === headings[timeIndex];
     if (isRepeatedHeader || (value === '' && !cells.some(containsTime))) return null;
     const isSummary = isSummaryLabel(cells.find(Boolean));
-    if (lapNumberIndex >= 0 && isSummary) return null;
+    const isUnitsRow = !/\d/.test(cells.join(''));
+    if (lapNumberIndex >= 0 && (isSummary || isUnitsRow)) return null;
     if (lapNumberIndex >= 0) throw createRowError('missing_lap_number');
     // Without lap numbers, a summary row and a lap with a note look the same.
     if (isSummary) throw createRowError('summary_figure');
@@ -54,6 +55,9 @@ const readRow = ({ lineNumber, cells }, { delimiter, headings, timeIndex }, lapN
   lap.cells = cells;
   return lap;
 };
+
+/** A row that sums every column also has a lap number, and its label where the driver would be. */
+const isTotalRow = ({ label, laps }) => isSummaryLabel(label) && laps.length === 1 && laps[0].lapNumber > 1;
 
 /**
  * Reads the rows below `header` as a SourceRun per driver or session. Each lap also has the
@@ -81,5 +85,5 @@ export const readTableRuns = (lines, header) => {
     isRunNameHeading(heading) ? index : [],
   );
   const getLabel = ({ cells }) => joinDetails(...nameIndexes.map((index) => cells[index]));
-  return groups(laps, getLabel).map(([label, runLaps]) => ({ label, laps: runLaps }));
+  return groups(laps, getLabel).map(([label, runLaps]) => ({ label, laps: runLaps })).filter((run) => !isTotalRow(run));
 };
