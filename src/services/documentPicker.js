@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
@@ -10,7 +11,8 @@ const documentPicker = {
     return { uri, name, mimeType, sizeBytes: new File(uri).size };
   },
 
-  readBytes: (uri) => new File(uri).bytes(),
+  /** A byte order mark takes precedence over `encoding`, such as "utf-8" or "utf-16le". */
+  readText: async (uri, encoding) => legacyHookDecode(await new File(uri).bytes(), encoding),
 };
 
 export default documentPicker;

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { getDocumentAsync } from 'expo-document-picker';
 
 const documentPicker = {
@@ -8,7 +9,7 @@ const documentPicker = {
     return { uri, name, mimeType, sizeBytes: size };
   },
 
-  readBytes: async (uri) => (await fetch(uri)).bytes(),
+  readText: async (uri, encoding) => legacyHookDecode(await (await fetch(uri)).bytes(), encoding),
 };
 
 export default documentPicker;

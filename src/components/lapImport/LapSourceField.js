@@ -16,19 +16,19 @@ import Notice from '../ui/Notice';
 
 const FILE_SOURCES = [
   {
-    source: 'lapMonitor',
+    encoding: 'utf-8',
     icon: faStopwatch,
     title: 'LapMonitor',
     subtitle: 'A race exported as JSON',
   },
   {
-    source: 'mylaps',
+    encoding: 'utf-16le',
     icon: faTowerBroadcast,
     title: 'MYLAPS',
     subtitle: 'A practice CSV, as downloaded',
   },
   {
-    source: 'text',
+    encoding: 'utf-8',
     icon: faTable,
     title: 'Spreadsheet or text',
     subtitle: "Any other CSV or text file, and Rostrum's own",
@@ -44,9 +44,9 @@ const LapSourceField = ({ errorMessage, validate }) => {
   const lapSource = useLapSource();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
 
-  const sourceItems = FILE_SOURCES.map(({ source, ...item }) => ({
+  const sourceItems = FILE_SOURCES.map(({ encoding, ...item }) => ({
     ...item,
-    onPress: () => lapSource.pickFile({ source, title: item.title }),
+    onPress: () => lapSource.pickFile({ encoding, title: item.title }),
   }));
 
   return (

@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { describeImportError } from '../../domain/lapImport/errorMessages';
-import { decodeLapFile } from '../../domain/lapImport/fileSources';
 import { checkImportSize } from '../../domain/lapImport/limits';
 import CodedError from '../../utils/CodedError';
 
@@ -45,11 +44,11 @@ const useLapSource = () => {
     else appendText(text);
   };
 
-  const readFile = async ({ source, title }) => {
+  const readFile = async ({ title, encoding }) => {
     const file = await documentPicker.pickDocument();
     if (!file) return;
     checkImportSize(file.sizeBytes);
-    const text = decodeLapFile(await documentPicker.readBytes(file.uri), source);
+    const text = await documentPicker.readText(file.uri, encoding);
     setAttachment({ name: file.name, text, sourceName: title });
   };
 

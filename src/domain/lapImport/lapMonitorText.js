@@ -18,7 +18,8 @@ const readLapLine = (line) => {
 
 export const readLapMonitorText = (lines) => {
   const hasLine = (pattern) => lines.some(({ text }) => pattern.test(text.trim()));
-  const isLapMonitorText = hasLine(LAP_LINE) && (hasLine(RESULT_HEADER) || hasLine(FIRST_CROSSING_LINE));
+  const isLapMonitorText =
+    hasLine(LAP_LINE) && (hasLine(RESULT_HEADER) || hasLine(FIRST_CROSSING_LINE));
   if (!isLapMonitorText) return null;
 
   const runs = [{ laps: [] }];

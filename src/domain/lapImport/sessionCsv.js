@@ -46,7 +46,7 @@ export const formatSessionCsv = ({ label, firstCrossingMs = null, firstCrossingI
   return formatCsv([
     HEADINGS,
     ...rows.map(({ ms, status }, index) => [
-      label,
+      label.replace(/\s+/g, ' '),
       firstLapNumber + index,
       formatSeconds(ms),
       formatSeconds(totalsMs[index]),

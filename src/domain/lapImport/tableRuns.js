@@ -57,7 +57,8 @@ const readRow = ({ lineNumber, cells }, { delimiter, headings, timeIndex }, lapN
 };
 
 /** A row that sums every column also has a lap number, and its label where the driver would be. */
-const isTotalRow = ({ label, laps }) => isSummaryLabel(label) && laps.length === 1 && laps[0].lapNumber > 1;
+const isTotalRow = ({ label, laps }) =>
+  isSummaryLabel(label) && laps.length === 1 && laps[0].lapNumber > 1;
 
 /**
  * Reads the rows below `header` as a SourceRun per driver or session. Each lap also has the
@@ -85,5 +86,7 @@ export const readTableRuns = (lines, header) => {
     isRunNameHeading(heading) ? index : [],
   );
   const getLabel = ({ cells }) => joinDetails(...nameIndexes.map((index) => cells[index]));
-  return groups(laps, getLabel).map(([label, runLaps]) => ({ label, laps: runLaps })).filter((run) => !isTotalRow(run));
+  return groups(laps, getLabel)
+    .map(([label, runLaps]) => ({ label, laps: runLaps }))
+    .filter((run) => !isTotalRow(run));
 };
