@@ -9,6 +9,7 @@ import { SETUP_ROUTES } from './routes/setupRoutes';
 import ScreenStack from './ScreenStack';
 import useChatNotifications from './useChatNotifications';
 import useReminderNotifications from './useReminderNotifications';
+import TimerEffects from '../components/timer/TimerEffects';
 
 const ROUTES = [
   { name: 'Home', component: HomeTabs },
@@ -32,6 +33,7 @@ const SignedInNavigator = () => (
   <>
     <ScreenStack routes={ROUTES} />
     <NotificationEffects />
+    <TimerEffects />
   </>
 );
 

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from './Button';
 import { SCREEN_GUTTER, SPACING } from '../../constants/layout';
@@ -19,6 +20,14 @@ const ChipGroup = ({
   isOnBrand = false,
 }) => {
   const variants = isOnBrand ? VARIANTS_ON_BRAND : VARIANTS;
+  const scrollViewRef = useRef(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  const revealChip = ({ nativeEvent: { layout } }) => {
+    const overflow = layout.x + layout.width + SCREEN_GUTTER - windowWidth;
+    if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow, animated: false });
+  };
+
   const chips = (
     <View
       role="radiogroup"
@@ -33,6 +42,7 @@ const ChipGroup = ({
           label={option.label}
           variant={option.value === value ? variants.selected : variants.unselected}
           isPill
+          onLayout={option.value === value ? revealChip : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -42,6 +52,7 @@ const ChipGroup = ({
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

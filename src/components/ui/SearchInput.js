@@ -4,7 +4,7 @@ import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 import IconButton from './IconButton';
 import TextInput from './TextInput';
 
-const SearchInput = ({ label, value, onChange, style }) => (
+const SearchInput = ({ label, value, onChange, ...inputProps }) => (
   <TextInput
     role="searchbox"
     aria-label={label}
@@ -14,7 +14,6 @@ const SearchInput = ({ label, value, onChange, style }) => (
     autoCapitalize="none"
     autoCorrect={false}
     enterKeyHint="search"
-    style={style}
     trailing={
       value !== '' && (
         <IconButton
@@ -27,6 +26,7 @@ const SearchInput = ({ label, value, onChange, style }) => (
       )
     }
     onChangeText={onChange}
+    {...inputProps}
   />
 );
 
