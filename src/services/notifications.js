@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 // Distinguishes reminders from remote pushes, whose identifiers the platform assigns.
@@ -17,12 +18,14 @@ const getForegroundBehavior = async ({ request }) => {
   };
 };
 
-// Idempotent on Android, and a no-op on iOS.
-const createChannel = () =>
-  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+// Idempotent.
+const createChannel = async () => {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
+};
 
 /**
  * Local notifications for reminders. A notification is `{id, title, body, data}`, and `data` is

@@ -8,14 +8,14 @@ const JPEG_QUALITY = 0.8;
 
 // Decoding applies the EXIF orientation, and encoding writes no metadata such as the location.
 const convertPhoto = async (uri) => {
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync();
   const longEdge = original.width >= original.height ? 'width' : 'height';
-  const resized = await ImageManipulator.manipulate(uri)
+  const resized = await context
     .resize({ [longEdge]: Math.min(original[longEdge], MAX_EDGE_PIXELS) })
     .renderAsync();
   const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  original.release();
-  resized.release();
+  [context, original, resized].forEach((nativeObject) => nativeObject.release());
   return result.uri;
 };
 

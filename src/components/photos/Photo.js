@@ -3,14 +3,31 @@ import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/layout';
 import useFileUri from '../../hooks/useFileUri';
 import useThemedStyles from '../../hooks/useThemedStyles';
+import { getErrorMessage } from '../../utils/errors';
+import ErrorView from '../ui/ErrorView';
 import Icon from '../ui/Icon';
 
-/** Shows the photo at a record's file `path`, or a placeholder until it is on the device. */
-const Photo = ({ path, label = 'Photo', contentFit = 'cover', style }) => {
+const Placeholder = ({ errorCode, onRetry }) =>
+  errorCode && onRetry ? (
+    <ErrorView
+      title="This photo didn’t load"
+      message={getErrorMessage(errorCode)}
+      onRetry={onRetry}
+    />
+  ) : (
+    <Icon icon={errorCode ? faCloudArrowDown : faImage} size={24} color="secondaryText" />
+  );
+
+/**
+ * Shows the photo at a record's file `path`, or a placeholder until it is on the device. With
+ * `hasRetry`, a failed download shows its error and a Retry button.
+ */
+const Photo = ({ path, label = 'Photo', contentFit = 'cover', hasRetry = false, style }) => {
   const styles = useThemedStyles(buildStyles);
-  const { uri, errorCode } = useFileUri(path);
+  const { uri, errorCode, retry } = useFileUri(path);
 
   return (
     <View style={[styles.frame, !uri && styles.placeholder, style]}>
@@ -24,7 +41,7 @@ const Photo = ({ path, label = 'Photo', contentFit = 'cover', style }) => {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon icon={errorCode ? faCloudArrowDown : faImage} size={24} color="secondaryText" />
+        <Placeholder errorCode={errorCode} onRetry={hasRetry ? retry : null} />
       )}
     </View>
   );
@@ -32,7 +49,7 @@ const Photo = ({ path, label = 'Photo', contentFit = 'cover', style }) => {
 
 const buildStyles = ({ colors }) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  placeholder: { backgroundColor: colors.muted },
+  placeholder: { paddingHorizontal: SPACING.lg, backgroundColor: colors.muted },
 });
 
 export default Photo;

@@ -2,7 +2,7 @@ import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useRef, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Photo from './Photo';
@@ -12,11 +12,15 @@ import Overlay from '../modals/Overlay';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 
+const PAGE_HEIGHT_RATIO = 0.72;
+const MAX_ZOOM_SCALE = 4;
+
 /** Shows `paths` full screen, one per page. */
 const PhotoViewer = ({ paths, initialIndex = 0, onClose }) => {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const pageSize = { width, height: height * PAGE_HEIGHT_RATIO };
   const listRef = useRef(null);
   const [isVisible, setIsVisible] = useState(true);
   const [pageIndex, setPageIndex] = useState(initialIndex);
@@ -44,7 +48,14 @@ const PhotoViewer = ({ paths, initialIndex = 0, onClose }) => {
           keyExtractor={(path) => path}
           contentContainerStyle={styles.pages}
           renderItem={({ item }) => (
-            <Photo path={item} contentFit="contain" style={{ width, height: height * 0.72 }} />
+            // iOS zooms a scroll view's content on a pinch.
+            <ScrollView
+              maximumZoomScale={MAX_ZOOM_SCALE}
+              alwaysBounceVertical={false}
+              style={pageSize}
+            >
+              <Photo path={item} contentFit="contain" hasRetry style={pageSize} />
+            </ScrollView>
           )}
           onScroll={({ nativeEvent }) =>
             setPageIndex(Math.round(nativeEvent.contentOffset.x / width))

@@ -4,7 +4,6 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 
-import { isTriggerReached } from './reminderState';
 import { pickChangedFields } from '../../utils/objects';
 import { isLogAtOrBefore } from '../garage/runTime';
 
@@ -59,10 +58,10 @@ export const buildTriggerFields = (trigger, startRunMinutes) =>
         repeatRunMinutes: trigger.isRepeating ? trigger.intervalMinutes : null,
       };
 
-/** A done or dismissed reminder returns to pending when its trigger is changed to a future one. */
-export const shouldReopenReminder = (reminder, triggerFields, context) =>
-  Object.keys(pickChangedFields(reminder, triggerFields)).length > 0 &&
-  !isTriggerReached(triggerFields, context);
+export const isTriggerChanged = (reminder, trigger) => {
+  const { startRunMinutes, ...fields } = buildTriggerFields(trigger, reminder.startRunMinutes ?? 0);
+  return Object.keys(pickChangedFields(reminder, fields)).length > 0;
+};
 
 /**
  * Marks a reminder done, or starts the next interval of a repeating one from the job's `date` and

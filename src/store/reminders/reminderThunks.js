@@ -2,23 +2,30 @@ import {
   buildCompletionFields,
   buildTriggerFields,
   getStartRunMinutes,
-  shouldReopenReminder,
+  isTriggerChanged,
 } from '../../domain/reminders/reminderEdits';
+import { isTriggerReached } from '../../domain/reminders/reminderState';
 import { toDateString } from '../../utils/dates';
 import { selectCarRunMinutes } from '../garage/garageSelectors';
 import { selectRecord } from '../records/recordSelectors';
 import { saveRecord, updateRecord } from '../records/recordThunks';
 
-/** Updates `reminder`, or inserts one when it is undefined. */
+/**
+ * Updates `reminder`, or inserts one when it is undefined. A done or dismissed reminder returns to
+ * pending when its trigger is changed to a future one.
+ */
 export const saveReminder =
   (reminder, { trigger, ...fields }) =>
   (dispatch, getState, { clock }) => {
+    if (reminder && !isTriggerChanged(reminder, trigger)) {
+      dispatch(updateRecord('reminders', reminder, fields));
+      return;
+    }
     const runMinutes = selectCarRunMinutes(getState(), fields.carId);
     const triggerFields = buildTriggerFields(trigger, getStartRunMinutes(reminder, runMinutes));
     const context = { nowMs: clock.getWallTimeMs(), runMinutes };
-    const isPending = !reminder || shouldReopenReminder(reminder, triggerFields, context);
-    const resolution = isPending ? null : reminder.resolution;
-    dispatch(saveRecord('reminders', reminder, { ...fields, ...triggerFields, resolution }));
+    const stateFields = isTriggerReached(triggerFields, context) ? {} : { resolution: null };
+    dispatch(saveRecord('reminders', reminder, { ...fields, ...triggerFields, ...stateFields }));
   };
 
 /** Completes a reminder now, without a log. */

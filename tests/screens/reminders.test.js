@@ -1,0 +1,127 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildRecord } from '../../dev/recordFactory';
+import { advanceTime, fillField, pressButton, renderSignedInApp } from '../support/renderApp';
+import { toInstant } from '../support/storedRecord';
+
+const CAR = buildRecord('cars');
+const RUN = buildRecord('maintenanceLogs', { carId: CAR.id, runMinutes: 132 });
+const FIRED_FIELDS = { startRunMinutes: 0, dueRunMinutes: 120 };
+const PAST_INSTANT = toInstant('2026-05-18T18:00');
+
+const renderGarage = (fields) =>
+  renderSignedInApp({
+    cars: [CAR],
+    maintenanceLogs: [RUN],
+    reminders: [buildRecord('reminders', { carId: CAR.id, ...fields })],
+  });
+
+const chooseReminderAction = async (name) => {
+  await pressButton('Reminders');
+  await pressButton(/^Change diff oil/);
+  await pressButton(name);
+};
+
+const pickDueDate = async ({ datePicker }, localTime) => {
+  await pressButton(/^Due date/);
+  await act(async () => datePicker.openDialog.mock.lastCall[0].onChange(new Date(localTime)));
+};
+
+beforeEach(() => jest.setSystemTime(Date.parse('2026-05-20T12:00')));
+
+test('the garage shows a fired reminder above its car', async () => {
+  await renderGarage(FIRED_FIELDS);
+
+  expect(screen.getByText('Buggy 8 · 12 min overdue')).toBeOnTheScreen();
+  expect(screen.getByText('1 due')).toBeOnTheScreen();
+});
+
+test('a date reminder fires while the garage is open', async () => {
+  await renderGarage({ dueAt: toInstant('2026-05-20T12:01') });
+  expect(screen.queryByText('1 due')).toBeNull();
+
+  await advanceTime(90_000);
+
+  expect(screen.getByText('1 due')).toBeOnTheScreen();
+});
+
+test('Done offers to log the job, and saving the log resolves the reminder', async () => {
+  const { account } = await renderGarage(FIRED_FIELDS);
+  await pressButton('Done: Change diff oil');
+  await pressButton(/^Log the job/);
+
+  await pressButton('Save');
+
+  expect((await account.pullRecords('maintenanceLogs'))[1].title).toBe('Change diff oil');
+  expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: 'done' }]);
+});
+
+test('Undo restores the interval of a repeating reminder', async () => {
+  await renderGarage({ ...FIRED_FIELDS, repeatRunMinutes: 120 });
+  await pressButton('Done: Change diff oil');
+  await pressButton('Mark done');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Buggy 8 · 12 min overdue')).toBeOnTheScreen();
+});
+
+test('a fired reminder can be dismissed', async () => {
+  await renderGarage(FIRED_FIELDS);
+
+  await chooseReminderAction('Dismiss');
+
+  expect(screen.getByText('Buggy 8 · Dismissed')).toBeOnTheScreen();
+});
+
+test('a reminder is deleted after confirmation', async () => {
+  const { account } = await renderGarage(FIRED_FIELDS);
+  await chooseReminderAction('Delete reminder');
+
+  await pressButton('Delete');
+
+  expect(await account.pullRecords('reminders')).toEqual([]);
+});
+
+test('a fired reminder returns to pending when its interval is extended', async () => {
+  await renderGarage(FIRED_FIELDS);
+  await chooseReminderAction('Edit reminder');
+  await fillField('Due after', '180');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('48 of 180 min left')).toBeOnTheScreen();
+});
+
+test('a done reminder returns to pending when it gets a future date', async () => {
+  const { services } = await renderGarage({ dueAt: PAST_INSTANT, resolution: 'done' });
+  await chooseReminderAction('Edit reminder');
+  await pickDueDate(services, '2026-05-25T18:00');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('May 25, in 5 days')).toBeOnTheScreen();
+});
+
+test.each([
+  ['date', { dueAt: PAST_INSTANT }],
+  ['run-time', FIRED_FIELDS],
+])('a done %s reminder stays done when it is renamed', async (_, fields) => {
+  await renderGarage({ ...fields, resolution: 'done' });
+  await chooseReminderAction('Edit reminder');
+  await fillField('Title', 'Center diff oil');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Buggy 8 · Done')).toBeOnTheScreen();
+});
+
+test('a new date in the past is refused', async () => {
+  const { services } = await renderGarage({ dueAt: PAST_INSTANT });
+  await chooseReminderAction('Edit reminder');
+  await pickDueDate(services, '2026-05-19T18:00');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a time in the future.');
+});
