@@ -12,10 +12,10 @@ export const OTHER_GEAR_CATEGORY = { value: 'other', label: 'Other', icon: faBox
 export const GEAR_CATEGORIES = [
   { value: 'batteries', label: 'Batteries', icon: faBatteryFull },
   { value: 'electronics', label: 'Electronics', icon: faMicrochip },
-  { value: 'engines', label: 'Engines and motors', icon: faFire },
+  { value: 'engines', label: 'Engines', icon: faFire },
   { value: 'tires', label: 'Tires', icon: faCircleDot },
-  { value: 'parts', label: 'Spare parts', icon: faGears },
-  { value: 'fluids', label: 'Fuel and oils', icon: faDroplet },
+  { value: 'parts', label: 'Spares', icon: faGears },
+  { value: 'fluids', label: 'Fuel and oil', icon: faDroplet },
   { value: 'tools', label: 'Tools', icon: faScrewdriverWrench },
   OTHER_GEAR_CATEGORY,
 ];

@@ -2,17 +2,16 @@ import { sum } from 'd3-array';
 
 // The widest Latin letters, and every character from the CJK blocks onward, including emoji.
 const WIDE_CHARACTER = /[MWmw@%\u2e80-\uffff]/;
-const WIDE_CHARACTER_EM = 1.1;
-const NORMAL_CHARACTER_EM = 0.6;
+const NARROW_CHARACTER = /[a-z\s.,]/;
 
-const estimateWidthEm = (text) =>
-  sum(text, (character) =>
-    WIDE_CHARACTER.test(character) ? WIDE_CHARACTER_EM : NORMAL_CHARACTER_EM,
-  );
+const estimateCharacterWidthEm = (character) => {
+  if (WIDE_CHARACTER.test(character)) return 1.15;
+  return NARROW_CHARACTER.test(character) ? 0.52 : 0.65;
+};
 
 /** Splits `text` into lines by estimated width, for SVG text, which does not wrap. */
 export const wrapText = (text, maxWidthEm) => {
-  const isWithinWidth = (line) => estimateWidthEm(line.trimEnd()) <= maxWidthEm;
+  const isWithinWidth = (line) => sum(line.trimEnd(), estimateCharacterWidthEm) <= maxWidthEm;
   const words = text.match(/\S+\s?/g) ?? [];
   const segments = words.flatMap((word) => (isWithinWidth(word) ? [word] : [...word]));
   const lines = [''];

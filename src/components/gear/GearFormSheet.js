@@ -44,10 +44,7 @@ const GearFormSheet = ({ item, category, scannedCode, onSaved, onClose }) => {
       onClose={onClose}
     >
       {scannedCode && (
-        <FieldFrame
-          label="Code"
-          hint="This code isn't in your gear yet. Save, and it will open this item."
-        >
+        <FieldFrame label="Code" hint="Not in your gear yet. Save, and a scan will open this item.">
           <TextInput
             aria-label="Code"
             icon={faBarcode}

@@ -1,12 +1,16 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { StyleSheet, View } from 'react-native';
 
-import RatingStars from './RatingStars';
 import { SPACING } from '../../constants/layout';
+import { formatCount } from '../../utils/text';
 import Card from '../cards/Card';
+import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 
 const RATING_NAMES = ['Not rated', 'Undrivable', 'A handful', 'Decent', 'Quick', 'Dialed in'];
+const STAR_COUNTS = [1, 2, 3, 4, 5];
 
+/** Edits `rating`, which may be null. A second press on the selected star clears it. */
 const RatingCard = ({ rating, onChange }) => (
   <Card style={styles.card}>
     <View style={styles.text}>
@@ -15,7 +19,20 @@ const RatingCard = ({ rating, onChange }) => (
         {RATING_NAMES[rating ?? 0]}
       </Text>
     </View>
-    <RatingStars rating={rating} onChange={onChange} />
+    <View role="radiogroup" aria-label="Rating" style={styles.stars}>
+      {STAR_COUNTS.map((starCount) => (
+        <IconButton
+          key={starCount}
+          role="radio"
+          aria-checked={starCount === rating}
+          icon={faStar}
+          label={formatCount(starCount, 'star')}
+          size={starCount <= rating ? 28 : 18}
+          color={starCount <= rating ? 'highlight' : 'secondaryText'}
+          onPress={() => onChange(starCount === rating ? null : starCount)}
+        />
+      ))}
+    </View>
   </Card>
 );
 
@@ -28,6 +45,7 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: SPACING.sm,
   },
+  stars: { flexDirection: 'row' },
   text: { flexGrow: 1, flexBasis: 72 },
 });
 

@@ -23,17 +23,19 @@ import { SPACING } from '../../constants/layout';
 import { buildGearIndex, searchGear } from '../../domain/gearSearch';
 import { useIsTableLoaded, useRecords } from '../../hooks/useRecords';
 
-const NO_FILTER = { query: '', category: null };
 const ALL_CATEGORIES_OPTION = { value: null, label: 'All' };
 
 const GearScreen = ({ navigation }) => {
   const items = useRecords('gearItems');
   const isLoaded = useIsTableLoaded('gearItems');
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [query, setQuery] = useState('');
+  const [selectedCategory, setSelectedCategory] = useState(null);
   const [isAdding, setIsAdding] = useState(false);
   const [isPrinting, setIsPrinting] = useState(false);
   const index = useMemo(() => buildGearIndex(items), [items]);
-  const sections = useMemo(() => searchGear(index, filter), [index, filter]);
+  // A category has no chip after its last item is removed, so it must stop filtering.
+  const category = index.some(({ value }) => value === selectedCategory) ? selectedCategory : null;
+  const sections = useMemo(() => searchGear(index, { query, category }), [index, query, category]);
   const hasItems = items.length > 0;
   const hasResults = sections.some(({ data }) => data.length > 0);
 
@@ -44,8 +46,13 @@ const GearScreen = ({ navigation }) => {
   const openScanner = () => navigation.navigate('Scanner');
   const openForm = () => setIsAdding(true);
 
+  const clearFilter = () => {
+    setQuery('');
+    setSelectedCategory(null);
+  };
+
   const renderEmptyView = () => {
-    if (hasItems) return <NoResultsView onClear={() => setFilter(NO_FILTER)} />;
+    if (hasItems) return <NoResultsView onClear={clearFilter} />;
     if (!isLoaded) return <LoadingView />;
     return (
       <EmptyView
@@ -83,17 +90,17 @@ const GearScreen = ({ navigation }) => {
         <>
           <SearchInput
             label="Search gear"
-            value={filter.query}
+            value={query}
             style={styles.search}
-            onChange={(query) => setFilter({ ...filter, query })}
+            onChange={setQuery}
           />
           <ChipGroup
             label="Category"
             options={[ALL_CATEGORIES_OPTION, ...index]}
-            value={filter.category}
+            value={category}
             isScrollable
             isOnBrand
-            onChange={(category) => setFilter({ ...filter, category })}
+            onChange={setSelectedCategory}
           />
         </>
       )}
@@ -103,7 +110,7 @@ const GearScreen = ({ navigation }) => {
   return (
     <Screen header={header}>
       <GroupedList
-        key={filter.category}
+        key={category}
         sections={sections}
         renderRow={(item) => <GearRow item={item} onOpen={openItem} />}
         emptyView={renderEmptyView()}
@@ -112,11 +119,7 @@ const GearScreen = ({ navigation }) => {
       />
       {hasItems && <AddButton label="Add an item" onPress={openForm} />}
       {isAdding && (
-        <GearFormSheet
-          category={filter.category}
-          onSaved={openItem}
-          onClose={() => setIsAdding(false)}
-        />
+        <GearFormSheet category={category} onSaved={openItem} onClose={() => setIsAdding(false)} />
       )}
       {isPrinting && (
         <PrintLabelsDialog
