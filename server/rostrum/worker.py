@@ -73,6 +73,9 @@ def run_worker(settings: Settings, *, mail_sender: MailSender, push_sender: Push
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with suppress(KeyboardInterrupt):
         scheduler.start()
+    # A second signal ends the process at once, which is safe for every job.
+    signal.signal(signal.SIGINT, signal.SIG_DFL)
+    signal.signal(signal.SIGTERM, signal.SIG_DFL)
     scheduler.shutdown()
     engine.dispose()
 

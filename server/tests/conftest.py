@@ -2,6 +2,7 @@
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from dev_server.databases import prepare_database
@@ -9,8 +10,11 @@ from dev_server.senders import RecordingMailSender
 from dev_server.settings import build_settings
 from rostrum.auth import passwords
 from rostrum.main import create_app
+from rostrum.models.notifications import OutboxEntry
+from rostrum.models.rate_limits import RateLimitAttempt
 from tests.support.api_user import register_user
 from tests.support.clubs import create_club
+from tests.support.servers import PushGateway, run_server
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -46,6 +50,14 @@ def session(client):
         yield session
 
 
+@pytest.fixture(autouse=True)
+def _clear_shared_rows(session):
+    """All tests have the same client address and the same outbox."""
+    session.execute(delete(RateLimitAttempt))
+    session.execute(delete(OutboxEntry))
+    session.commit()
+
+
 @pytest.fixture
 def user(client):
     return register_user(client)
@@ -64,3 +76,9 @@ def club(client):
 @pytest.fixture
 def member(club):
     return club.add_member()
+
+
+@pytest.fixture
+def push_gateway():
+    with run_server(PushGateway()) as server:
+        yield server

@@ -1,9 +1,12 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
 from rostrum.files import service
 from tests.support.factories import build_image
+from tests.support.files import get_file_id, upload_photo
+from tests.support.responses import get_error
 
 PDF = b"%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n"
 JPEG = build_image("JPEG")
@@ -70,3 +73,20 @@ def test_upload_over_the_account_quota_is_refused(user, monkeypatch):
     user.upload_file(JPEG)
 
     assert user.upload_file(JPEG).json()["code"] == "quota_exceeded"
+
+
+def test_file_without_content_is_not_found(settings, user):
+    path = upload_photo(user)
+    (settings.file_directory / get_file_id(path)).unlink()
+
+    assert get_error(download_file(user, path)) == (404, "file_not_found")
+
+
+def test_failed_write_leaves_no_partial_content(settings, user, monkeypatch):
+    file_id = str(uuid4())
+    monkeypatch.setattr(service.os, "fsync", Mock(side_effect=OSError("disk is full")))
+
+    with pytest.raises(OSError, match="disk is full"):
+        user.upload_file(id=file_id)
+
+    assert not (settings.file_directory / file_id).exists()

@@ -1,0 +1,35 @@
+"""Properties of every route."""
+
+import re
+from unittest.mock import Mock
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+from rostrum.auth import service
+from tests.support.accounts import log_in
+from tests.support.responses import get_error
+
+
+def test_only_health_and_auth_routes_are_public(client):
+    public_paths = [
+        path
+        for path, operations in client.app.openapi()["paths"].items()
+        for method in operations
+        if client.request(method, re.sub(r"{\w+}", str(uuid4()), path)).status_code != 401
+    ]
+
+    assert [path for path in public_paths if not path.startswith("/auth/")] == ["/health"]
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_error"),
+    [(RuntimeError, (500, "server_error")), (PoolTimeoutError, (503, "database_unavailable"))],
+)
+def test_unexpected_error_has_an_error_body(client, user, monkeypatch, error, expected_error):
+    monkeypatch.setattr(service, "authenticate_user", Mock(side_effect=error))
+    non_raising_client = TestClient(client.app, "https://testserver", raise_server_exceptions=False)
+
+    assert get_error(log_in(non_raising_client, user.email)) == expected_error
