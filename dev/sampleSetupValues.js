@@ -1,0 +1,23 @@
+/** Every value of a setup for a 1/8 buggy, for seeds, tests and screenshots. */
+export const SAMPLE_SETUP_VALUES = {
+  trackSurface: 'Dirt',
+  trackGrip: 'Medium',
+  frontRideHeightMm: 27,
+  frontCamberDegrees: -1.5,
+  frontToeDegrees: -1,
+  frontSprings: 'Light blue',
+  frontShockOil: '550 cSt',
+  frontTires: 'Reflex, green',
+  rearRideHeightMm: 28,
+  rearCamberDegrees: -2,
+  rearToeDegrees: 3,
+  rearSprings: 'Orange',
+  rearShockOil: '450 cSt',
+  rearTires: 'Reflex, green',
+  frontDiffOil: '7000 cSt',
+  centerDiffOil: '5000 cSt',
+  rearDiffOil: '4000 cSt',
+  pinionTeeth: 13,
+  spurTeeth: 48,
+  internalRatio: 3.308,
+};
