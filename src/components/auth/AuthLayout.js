@@ -23,7 +23,7 @@ const AuthLayout = ({ title, subtitle, footer, children }) => {
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const padding = {
-    paddingTop: insets.top + (isCompact ? SPACING.sm : SPACING.xxl),
+    paddingTop: insets.top + (isCompact ? SPACING.sm : 48),
     paddingBottom: insets.bottom + SPACING.sm,
   };
 

@@ -27,7 +27,8 @@ const ICON_PROPS_BY_STATUS = {
   synced: { icon: faCheck, color: 'faster' },
 };
 
-const SyncSummaryCard = () => {
+/** `actions` replace the "Sync now" button. */
+const SyncSummaryCard = ({ actions }) => {
   const dispatch = useDispatch();
   const { status, message } = useSelector(selectSyncSummary, shallowEqual);
   const { isOffline, lastSyncedAt, pullProgress, uploadProgress } = useSelector(selectSyncState);
@@ -36,10 +37,10 @@ const SyncSummaryCard = () => {
 
   return (
     <Card style={styles.card}>
-      <IconCircle size={64} {...ICON_PROPS_BY_STATUS[status]} />
+      <IconCircle size={56} {...ICON_PROPS_BY_STATUS[status]} />
       <View style={styles.text}>
         <Text role="heading" aria-live="polite" variant="figure" align="center">
-          {message}
+          {message.replaceAll(' · ', '\n')}
         </Text>
         {isOffline && status !== 'failed' && (
           <Text color="secondaryText" align="center">
@@ -53,20 +54,22 @@ const SyncSummaryCard = () => {
         )}
       </View>
       {progress !== null && <ProgressBar label="Sync progress" progress={progress} />}
-      <Button
-        label="Sync now"
-        icon={faArrowsRotate}
-        variant="outline"
-        isPill
-        isLoading={isRunning}
-        onPress={runAction}
-      />
+      {actions || (
+        <Button
+          label="Sync now"
+          icon={faArrowsRotate}
+          variant="outline"
+          isPill
+          isLoading={isRunning}
+          onPress={runAction}
+        />
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingTop: SPACING.xl },
+  card: { alignItems: 'center', paddingTop: 20 },
   text: { gap: SPACING.xs },
 });
 

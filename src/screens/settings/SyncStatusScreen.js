@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import GroupedList from '../../components/layout/GroupedList';
@@ -19,23 +18,21 @@ const SyncStatusScreen = () => {
   const failedChanges = useSelector(selectFailedChanges);
   const failedGroups = useSelector(selectFailedGroups);
   const pendingGroups = useSelector(selectPendingGroups);
+  const bulkActions = failedGroups.length > 1 && (
+    <FailedChangeActions
+      changes={failedChanges}
+      retryLabel="Retry all"
+      discardLabel="Discard all"
+    />
+  );
 
   return (
     <Screen header={<Header title="Sync status" />} hasSyncBanner={false}>
       <GroupedList
         header={
           <>
-            <SyncSummaryCard />
+            <SyncSummaryCard actions={bulkActions} />
             <StorageNotices />
-            {failedGroups.length > 1 && (
-              <View style={styles.bulkActions}>
-                <FailedChangeActions
-                  changes={failedChanges}
-                  retryLabel="Retry all"
-                  discardLabel="Discard all"
-                />
-              </View>
-            )}
           </>
         }
         sections={[
@@ -47,9 +44,5 @@ const SyncStatusScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  bulkActions: { alignItems: 'center' },
-});
 
 export default SyncStatusScreen;
