@@ -44,7 +44,7 @@ export const createTestServices = (server, previousServices = {}) => {
     clock: { ...clock },
     connectivity,
     datePicker: { openDialog: jest.fn() },
-    documentPicker: { pickDocument: jest.fn(), readBytes: jest.fn() },
+    documentPicker: { pickDocument: jest.fn(), readText: jest.fn() },
     fileStore,
     live: { openSocket: server.openSocket },
     pdfViewer: { PdfView: jest.fn(() => null) },
