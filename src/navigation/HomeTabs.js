@@ -5,19 +5,20 @@ import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import { faWarehouse } from '@fortawesome/free-solid-svg-icons/faWarehouse';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
 import Icon from '../components/ui/Icon';
 import { FONT_FAMILIES, TEXT_STYLES } from '../constants/typography';
 import { useTheme } from '../contexts/ThemeContext';
-import useUnreadMessageCount from '../hooks/useUnreadMessageCount';
+import { formatUnreadCount } from '../domain/club/chat';
 import ClubScreen from '../screens/club/ClubScreen';
 import GarageScreen from '../screens/garage/GarageScreen';
 import GearScreen from '../screens/gear/GearScreen';
 import RacingScreen from '../screens/racing/RacingScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import { selectTotalUnreadCount } from '../store/club/chatSelectors';
 
 const TAB_BAR_HEIGHT = 56;
-const MAX_BADGE_COUNT = 99;
 
 const TABS = [
   { name: 'Garage', component: GarageScreen, icon: faWarehouse },
@@ -35,15 +36,15 @@ const buildTabOptions = ({ name, icon }, unreadCount) => ({
   ),
   tabBarAccessibilityLabel: name,
   ...(unreadCount > 0 && {
-    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
-    tabBarAccessibilityLabel: `${name}, ${unreadCount} unread`,
+    tabBarBadge: formatUnreadCount(unreadCount),
+    tabBarAccessibilityLabel: `${name}, ${formatUnreadCount(unreadCount)} unread`,
   }),
 });
 
 const HomeTabs = () => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const unreadMessageCount = useUnreadMessageCount();
+  const unreadMessageCount = useSelector(selectTotalUnreadCount);
 
   return (
     <Tab.Navigator

@@ -1,3 +1,43 @@
-const useChatNotifications = () => {};
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useServices } from '../contexts/ServicesContext';
+import { selectUser } from '../store/auth/authSlice';
+import { selectClubs } from '../store/club/clubSelectors';
+import { showClub, showClubSection } from '../store/club/clubThunks';
+import { selectSyncState } from '../store/sync/syncSlice';
+import { syncNow } from '../store/sync/syncThunks';
+
+// A token needs no permission, so pushes start as soon as the user grants it in system settings.
+const selectShouldRegister = (state) =>
+  selectClubs(state).length > 0 &&
+  selectUser(state).chatNotifications &&
+  !selectSyncState(state).isOffline;
+
+/** Registers a club member's device for push, and opens the chat of a tapped notification. */
+const useChatNotifications = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { push } = useServices();
+  const shouldRegister = useSelector(selectShouldRegister);
+
+  useEffect(() => {
+    // Chat arrives live without push. The next start or reconnection registers again.
+    if (shouldRegister) push.register().catch(() => {});
+  }, [push, shouldRegister]);
+
+  useEffect(
+    () =>
+      push.onMessage(({ clubId, isTapped }) => {
+        dispatch(syncNow());
+        if (!isTapped) return;
+        dispatch(showClub(clubId));
+        dispatch(showClubSection('chat'));
+        navigation.navigate('Home', { screen: 'Club' }, { pop: true });
+      }),
+    [dispatch, navigation, push],
+  );
+};
 
 export default useChatNotifications;

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { formatLedgerAmount, getLedgerCategory } from '../../../domain/club/ledger';
+import { createDateFormatter } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import ListRow from '../../ui/ListRow';
+import Text from '../../ui/Text';
+
+// The section heading shows the year.
+const formatDay = createDateFormatter({ day: 'numeric', month: 'short' });
+
+const LedgerRow = ({ row: { entry, signedAmount, balance }, onPress }) => {
+  const category = getLedgerCategory(entry.category);
+  const isIncome = entry.kind === 'income';
+  const balanceText = formatLedgerAmount(balance);
+
+  return (
+    <ListRow
+      icon={category.icon}
+      title={entry.note || category.label}
+      subtitle={joinDetails(formatDay(entry.date), entry.note && category.label)}
+      trailing={
+        <View>
+          <Text variant="figureSmall" color={isIncome ? 'faster' : 'text'} align="right">
+            {`${isIncome ? '+' : ''}${formatLedgerAmount(signedAmount)}`}
+          </Text>
+          <Text
+            aria-label={`Balance ${balanceText}`}
+            variant="caption"
+            color="secondaryText"
+            align="right"
+          >
+            {balanceText}
+          </Text>
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+};
+
+export default LedgerRow;

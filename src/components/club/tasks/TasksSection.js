@@ -1,0 +1,105 @@
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useState } from 'react';
+
+import TaskFormSheet from './TaskFormSheet';
+import TaskRow from './TaskRow';
+import TaskSheet from './TaskSheet';
+import { TASK_STATUSES } from '../../../constants/club';
+import { groupTasks } from '../../../domain/club/tasks';
+import useCurrentTime from '../../../hooks/useCurrentTime';
+import { useRecord, useRecordsByField } from '../../../hooks/useRecords';
+import { toDateString } from '../../../utils/dates';
+import GroupedList from '../../layout/GroupedList';
+import AddButton from '../../ui/AddButton';
+import ChipGroup from '../../ui/ChipGroup';
+import EmptyView from '../../ui/EmptyView';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'mine', label: 'Mine' },
+];
+const TASK_GROUPS = [{ value: 'overdue', label: 'Overdue' }, ...TASK_STATUSES];
+
+const buildTaskSections = (tasks, today) => {
+  const tasksByGroup = groupTasks(tasks, today);
+  return TASK_GROUPS.map(({ value, label }) => ({
+    key: value,
+    title: `${label} · ${tasksByGroup[value].length}`,
+    data: tasksByGroup[value],
+  }));
+};
+
+const TasksSection = ({ club, roster }) => {
+  const tasks = useRecordsByField('clubTasks', 'clubId', club.id);
+  const today = toDateString(useCurrentTime());
+  const [filter, setFilter] = useState('all');
+  const [openTaskId, setOpenTaskId] = useState(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const openTask = useRecord('clubTasks', openTaskId);
+  const hasTasks = tasks.length > 0;
+  const hasAddButton = roster.isAdmin && hasTasks;
+  const filteredTasks = tasks.filter(
+    (task) => filter === 'all' || task.assigneeId === roster.userId,
+  );
+  const clearFilter = () => setFilter('all');
+  const openForm = () => setIsAdding(true);
+
+  const emptyView = hasTasks ? (
+    <EmptyView
+      icon={faListCheck}
+      title="Nothing for you"
+      message="No task is assigned to you right now."
+      action={{ label: 'Show all tasks', variant: 'outline', onPress: clearFilter }}
+    />
+  ) : (
+    <EmptyView
+      icon={faListCheck}
+      title="No tasks yet"
+      message="Admins hand out the jobs that keep the club running, and members tick theirs off."
+      action={roster.isAdmin && { label: 'Add your first task', icon: faPlus, onPress: openForm }}
+    />
+  );
+
+  return (
+    <>
+      <GroupedList
+        header={
+          hasTasks && (
+            <ChipGroup label="Assignee" options={FILTERS} value={filter} onChange={setFilter} />
+          )
+        }
+        sections={buildTaskSections(filteredTasks, today)}
+        renderRow={(task) => (
+          <TaskRow
+            task={task}
+            roster={roster}
+            today={today}
+            onPress={() => setOpenTaskId(task.id)}
+          />
+        )}
+        emptyView={emptyView}
+        hasAddButton={hasAddButton}
+      />
+      {hasAddButton && <AddButton label="Add a task" onPress={openForm} />}
+      {isAdding && (
+        <TaskFormSheet
+          clubId={club.id}
+          roster={roster}
+          onSaved={clearFilter}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {openTask && (
+        <TaskSheet
+          task={openTask}
+          roster={roster}
+          today={today}
+          onClose={() => setOpenTaskId(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default TasksSection;

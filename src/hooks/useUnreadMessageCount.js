@@ -1,3 +1,0 @@
-const useUnreadMessageCount = () => 0;
-
-export default useUnreadMessageCount;

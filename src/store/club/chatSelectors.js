@@ -1,0 +1,31 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { sum } from 'd3-array';
+
+import { selectClubs, selectRoster } from './clubSelectors';
+import { listLatestMessages, listUnreadMessages, MESSAGE_PAGE_SIZE } from '../../domain/club/chat';
+import { selectDeviceValue } from '../deviceValuesSlice';
+import { selectRecordsByField } from '../records/recordSelectors';
+
+const NO_MESSAGES = [];
+
+const getLatestMessages = weakMapMemoize(listLatestMessages);
+const getUnreadMessages = weakMapMemoize(listUnreadMessages);
+
+/** The device value under this key is the `sentAt` of the last message that the user has seen. */
+export const getReadAtKey = (clubId) => `chatReadAt:${clubId}`;
+
+/** Selects a club's newest `count` messages, newest first. */
+export const selectLatestMessages = (state, clubId, count = MESSAGE_PAGE_SIZE) =>
+  getLatestMessages(selectRecordsByField(state, 'messages', 'clubId', clubId), count);
+
+/** Selects the unread messages of the newest page, newest first. */
+export const selectUnreadMessages = (state, clubId) => {
+  const { membersByUserId, userId } = selectRoster(state, clubId);
+  const membership = membersByUserId.get(userId);
+  if (!membership) return NO_MESSAGES;
+  const readAt = selectDeviceValue(state, getReadAtKey(clubId));
+  return getUnreadMessages(selectLatestMessages(state, clubId), membership, readAt);
+};
+
+export const selectTotalUnreadCount = (state) =>
+  sum(selectClubs(state), (club) => selectUnreadMessages(state, club.id).length);

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { openClubSection, renderClubApp } from '../../support/clubApp';
+import { pressButton } from '../../support/renderApp';
+
+const buildEvent = (title, localTime) => {
+  const instant = new Date(localTime).toISOString();
+  return { title, startsAt: instant, endsAt: instant };
+};
+
+const openCalendar = async (options) => {
+  jest.setSystemTime(new Date('2026-05-04T12:00'));
+  const clubEvents = [
+    buildEvent('Spring Cup', '2026-05-09T09:00'),
+    buildEvent('Work day', '2026-05-16T09:00'),
+    buildEvent('Summer Cup', '2026-06-13T09:00'),
+  ];
+  await renderClubApp({ records: { clubEvents }, ...options });
+  await openClubSection('Calendar');
+};
+
+const listEventTitles = () =>
+  screen.queryAllByText(/Cup$|^Work day$/).map(({ props }) => props.children);
+
+test('lists the events of the current month', async () => {
+  await openCalendar();
+
+  expect(listEventTitles()).toEqual(['Spring Cup', 'Work day']);
+});
+
+test('lists only the events of a selected day', async () => {
+  await openCalendar();
+
+  await pressButton('May 9, 2026, 1 event');
+
+  expect(listEventTitles()).toEqual(['Spring Cup']);
+});
+
+test('lists the whole month after a second tap on the selected day', async () => {
+  await openCalendar();
+  await pressButton('May 9, 2026, 1 event');
+
+  await pressButton('May 9, 2026, 1 event');
+
+  expect(listEventTitles()).toEqual(['Spring Cup', 'Work day']);
+});
+
+test('lists the events of the next month', async () => {
+  await openCalendar();
+
+  await pressButton('Next month');
+
+  expect(listEventTitles()).toEqual(['Summer Cup']);
+});
+
+test("starts the week on the device's first weekday", async () => {
+  await openCalendar({
+    prepareServices: ({ system }) => jest.spyOn(system, 'getFirstWeekday').mockReturnValue(1),
+  });
+
+  const [firstWeekday] = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
+  expect(firstWeekday).toHaveTextContent('Mon');
+});
