@@ -25,7 +25,7 @@ const openCar = async (records) => {
 
 const openLogForm = async (records) => {
   const app = await openCar(records);
-  await pressButton('Add a log entry');
+  await pressButton(/^Add (a log|your first) entry$/);
   await fillField('Title', 'Rear shocks');
   return app;
 };
@@ -63,6 +63,14 @@ describe('the car screen', () => {
 
     expect(screen.getByText('Clutch')).toBeOnTheScreen();
     expect(screen.queryByText('Shock rebuild')).toBeNull();
+  });
+
+  test.each(['Setup lab', 'Progress'])('links to the car’s %s', async (name) => {
+    await openCar();
+
+    await pressButton(name);
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
   test('says what goes with the car before deleting it', async () => {
@@ -127,7 +135,7 @@ describe('the log form', () => {
   test('logs a suggested job of the open section without typing', async () => {
     const { account } = await openCar();
     await pressControl('radio', 'Engine');
-    await pressButton('Add a log entry');
+    await pressButton('Add your first entry');
     await pressButton('Glow plug');
 
     await pressButton('Save');

@@ -24,7 +24,7 @@ const PhotoCard = ({
   return (
     <Container style={[styles.card, style]} {...containerProps}>
       <ArtworkBackdrop palette={palette} hasStripes />
-      {photoPath && <Photo path={photoPath} style={StyleSheet.absoluteFill} />}
+      {photoPath && <Photo path={photoPath} isTransparent style={StyleSheet.absoluteFill} />}
       <LinearGradient
         colors={[colors.scrimClear, colors.scrimStrong]}
         locations={[0.5, 1]}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   },
   artwork: { alignItems: 'center', justifyContent: 'center' },
   topRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  topStart: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  topStart: { flex: 1, flexDirection: 'row', gap: 6 },
 });
 
 export default PhotoCard;

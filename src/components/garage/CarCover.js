@@ -14,7 +14,7 @@ import PhotoViewer from '../photos/PhotoViewer';
 import Badge from '../ui/Badge';
 import Touchable from '../ui/Touchable';
 
-const HEIGHT_TO_WIDTH_RATIO = 0.52;
+const HEIGHT_TO_WIDTH_RATIO = 0.54;
 const ZERO_ALPHA_SUFFIX = '00';
 
 /** The car's cover photo, which opens the viewer, or its artwork. It fades into the brand color. */
@@ -49,7 +49,7 @@ const CarCover = ({ car }) => {
         style={[styles.cover, { height }]}
         onPress={() => setIsViewing(true)}
       >
-        <Photo path={photoPaths[0]} style={StyleSheet.absoluteFill} />
+        <Photo path={photoPaths[0]} isTransparent style={StyleSheet.absoluteFill} />
         <LinearGradient
           colors={[colors.scrim, colors.scrimClear]}
           locations={[0, 0.4]}
@@ -71,7 +71,7 @@ const CarCover = ({ car }) => {
 
 const styles = StyleSheet.create({
   cover: { justifyContent: 'flex-end', paddingBottom: SPACING.xl },
-  artwork: { width: '74%' },
+  artwork: { width: '70%' },
   count: { alignSelf: 'flex-end', marginRight: SCREEN_GUTTER },
 });
 

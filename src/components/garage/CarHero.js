@@ -42,9 +42,13 @@ const CarFigures = ({ carId }) => {
     Sessions: formatNumber(sessionCount),
   };
 
-  return Object.entries(valuesByLabel).map(([label, value]) => (
-    <Figure key={label} label={label} value={value} isOnBrand style={styles.figure} />
-  ));
+  return (
+    <View style={styles.figures}>
+      {Object.entries(valuesByLabel).map(([label, value]) => (
+        <Figure key={label} label={label} value={value} isOnBrand style={styles.figure} />
+      ))}
+    </View>
+  );
 };
 
 /** The top of the car screen. `children` follow the figures. */
@@ -99,6 +103,7 @@ const buildStyles = ({ colors }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   figure: { flexGrow: 1, flexShrink: 1 },
 });
 

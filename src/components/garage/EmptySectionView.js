@@ -11,7 +11,7 @@ const MESSAGES_BY_CATEGORY = {
   engine: 'Track plugs, filters, bearings and motor work.',
   service: 'Record cleanups, rebuilds and worn parts.',
   transmission: 'Keep up with diffs, clutch, gears and driveshafts.',
-  tires: 'Remember which tires you ran, and for how long.',
+  tires: 'Remember which compounds worked, and how long each set lasted.',
 };
 
 /** The empty state of a log `category`, or of the whole history when it is null. */

@@ -26,7 +26,7 @@ const GarageCard = ({ car, dueCount, onPress }) => {
       artwork={<BuggyArtwork color={palette.body} style={styles.artwork} />}
       topStart={
         <>
-          {Boolean(car.scale) && <Badge label={car.scale} tone="onPhoto" />}
+          {Boolean(car.scale) && <Badge label={car.scale} tone="onPhoto" style={styles.scale} />}
           <Badge label={powerType} tone="onPhoto" />
         </>
       }
@@ -48,6 +48,7 @@ const GarageCard = ({ car, dueCount, onPress }) => {
 
 const styles = StyleSheet.create({
   artwork: { width: '74%', marginBottom: '7%' },
+  scale: { flexShrink: 1 },
 });
 
 export default GarageCard;

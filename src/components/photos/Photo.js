@@ -7,30 +7,45 @@ import { SPACING } from '../../constants/layout';
 import useFileUri from '../../hooks/useFileUri';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import { getErrorMessage } from '../../utils/errors';
+import Card from '../cards/Card';
 import ErrorView from '../ui/ErrorView';
 import Icon from '../ui/Icon';
 
-const Placeholder = ({ errorCode, onRetry }) =>
-  errorCode && onRetry ? (
-    <ErrorView
-      title="This photo didn’t load"
-      message={getErrorMessage(errorCode)}
-      onRetry={onRetry}
-    />
-  ) : (
-    <Icon icon={errorCode ? faCloudArrowDown : faImage} size={24} color="secondaryText" />
+const Placeholder = ({ errorCode, onRetry }) => {
+  const styles = useThemedStyles(buildStyles);
+  if (!errorCode || !onRetry) {
+    return <Icon icon={errorCode ? faCloudArrowDown : faImage} size={24} color="secondaryText" />;
+  }
+
+  return (
+    <Card style={styles.error}>
+      <ErrorView
+        title="This photo didn’t load"
+        message={getErrorMessage(errorCode)}
+        onRetry={onRetry}
+      />
+    </Card>
   );
+};
 
 /**
  * Shows the photo at a record's file `path`, or a placeholder until it is on the device. With
- * `hasRetry`, a failed download shows its error and a Retry button.
+ * `hasRetry`, a failed download shows its error and a Retry button. With `isTransparent`, the
+ * placeholder has no background.
  */
-const Photo = ({ path, label = 'Photo', contentFit = 'cover', hasRetry = false, style }) => {
+const Photo = ({
+  path,
+  label = 'Photo',
+  contentFit = 'cover',
+  hasRetry = false,
+  isTransparent = false,
+  style,
+}) => {
   const styles = useThemedStyles(buildStyles);
   const { uri, errorCode, retry } = useFileUri(path);
 
   return (
-    <View style={[styles.frame, !uri && styles.placeholder, style]}>
+    <View style={[styles.frame, !uri && !isTransparent && styles.placeholder, style]}>
       {uri ? (
         <Image
           source={{ uri }}
@@ -49,7 +64,8 @@ const Photo = ({ path, label = 'Photo', contentFit = 'cover', hasRetry = false, 
 
 const buildStyles = ({ colors }) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  placeholder: { paddingHorizontal: SPACING.lg, backgroundColor: colors.muted },
+  error: { margin: SPACING.xl },
+  placeholder: { backgroundColor: colors.muted },
 });
 
 export default Photo;

@@ -54,7 +54,7 @@ const PhotoViewer = ({ paths, initialIndex = 0, onClose }) => {
               alwaysBounceVertical={false}
               style={pageSize}
             >
-              <Photo path={item} contentFit="contain" hasRetry style={pageSize} />
+              <Photo path={item} contentFit="contain" hasRetry isTransparent style={pageSize} />
             </ScrollView>
           )}
           onScroll={({ nativeEvent }) =>

@@ -35,6 +35,7 @@ const CarField = () => {
       label="Car"
       options={cars.map(({ id, name }) => ({ value: id, label: name }))}
       noneLabel="No car"
+      hint="A reminder for a car can also count its run time."
       onChange={handleChange}
     />
   );

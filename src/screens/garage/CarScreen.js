@@ -69,11 +69,11 @@ const CarScreen = ({ route }) => {
         header={listHeader}
         renderRow={(entry) => <HistoryRow entry={entry} onOpenLog={setOpenLogId} />}
         emptyView={<EmptySectionView category={category} onAdd={openLogForm} />}
-        hasAddButton
+        hasAddButton={sections.length > 0}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => scrollOffset.setValue(nativeEvent.contentOffset.y)}
       />
-      <AddButton label="Add a log entry" onPress={openLogForm} />
+      {sections.length > 0 && <AddButton label="Add a log entry" onPress={openLogForm} />}
       {openLogId && <LogSheet car={car} logId={openLogId} onClose={() => setOpenLogId(null)} />}
       {isAddingLog && (
         <LogFormSheet

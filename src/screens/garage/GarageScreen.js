@@ -44,6 +44,7 @@ const GarageScreen = ({ navigation }) => {
     <Screen header={<Header title="Garage" isTab actions={remindersButton} />}>
       <FlatList
         data={cars}
+        initialNumToRender={3}
         renderItem={({ item: car }) => (
           <GarageCard
             car={car}
