@@ -72,9 +72,9 @@ test('setup', async ({ account, openDevice }) => {
   await chooseOption(page, 'Sessions');
   await captureScreen(page, 'setup-sessions');
   await pressButton(page, 'Edit setup');
-  await getField(page, 'Rear springs').hover();
+  await getField(page, 'Front tires').hover();
   await captureScreen(page, 'setup-form-axles');
-  await getField(page, 'Internal ratio').hover();
+  await page.getByRole('radio', { name: '5 stars' }).hover();
   await captureScreen(page, 'setup-form-gearing');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'More');

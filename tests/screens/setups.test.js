@@ -149,6 +149,16 @@ describe('comparison', () => {
     expect(screen.getByLabelText('Front ride height: 27 mm in both')).toBeOnTheScreen();
   });
 
+  test('a setup is compared with the one that the user picks', async () => {
+    await openSetupLab([KIT_SETUP, DRY_SETUP, { name: 'Wet', values: { rearCamberDegrees: -1 } }]);
+    await pressButton(/^Kit/);
+
+    await pressButton('Compare');
+    await pressControl('radio', /^Wet/);
+
+    expect(screen.getByLabelText('Rear camber differs: −2.0° versus −1.0°')).toBeOnTheScreen();
+  });
+
   test('the switch hides equal values', async () => {
     await openComparison();
 
