@@ -17,4 +17,5 @@ class HealthResponse(ApiSchema):
 def check_health(session: DatabaseSession) -> HealthResponse:
     """Answers 503 when the database is unreachable."""
     session.execute(select(1))
+    session.commit()
     return HealthResponse(status="ok")

@@ -7,8 +7,10 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm import Session
 
 from rostrum.auth import service
+from rostrum.core.dependencies import open_session
 from tests.support.accounts import log_in
 from tests.support.responses import get_error
 
@@ -33,3 +35,19 @@ def test_unexpected_error_has_an_error_body(client, user, monkeypatch, error, ex
     non_raising_client = TestClient(client.app, "https://testserver", raise_server_exceptions=False)
 
     assert get_error(log_in(non_raising_client, user.email)) == expected_error
+
+
+@pytest.mark.parametrize("path", ["/health", "/clubs/{}/invite-code", "/clubs/{}/ledger"])
+def test_reading_route_releases_its_connection_before_it_returns(client, club, monkeypatch, path):
+    transaction_states = []
+
+    def open_observed_session():
+        with Session(client.app.state.engine) as session:
+            yield session
+            transaction_states.append(session.in_transaction())
+
+    monkeypatch.setitem(client.app.dependency_overrides, open_session, open_observed_session)
+
+    club.admin.send_request("GET", path.format(club.id))
+
+    assert transaction_states == [False]

@@ -51,7 +51,9 @@ def get_invite_code(
 ) -> InviteCodeResponse:
     # Without the lock, an admin who is being removed could read the replacement code.
     lock_club_as_admin(session, club_id=club_id, user_id=identity.user_id)
-    return InviteCodeResponse(invite_code=invite_codes.get_invite_code(session, club_id=club_id))
+    invite_code = invite_codes.get_invite_code(session, club_id=club_id)
+    session.commit()
+    return InviteCodeResponse(invite_code=invite_code)
 
 
 @router.post("/{club_id}/invite-code")
@@ -96,4 +98,6 @@ def remove_member(
 def list_ledger_entries(
     club_id: UUID, identity: CurrentIdentity, session: DatabaseSession
 ) -> list[LedgerEntryRecord]:
-    return service.list_ledger_entries(session, club_id=club_id, user_id=identity.user_id)
+    entries = service.list_ledger_entries(session, club_id=club_id, user_id=identity.user_id)
+    session.commit()
+    return entries

@@ -17,7 +17,11 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 
 
 def open_session(connection: HTTPConnection) -> Iterator[Session]:
-    """Yield a session. Routes commit explicitly; uncommitted work is rolled back."""
+    """Yield a session. Routes commit explicitly; uncommitted work is rolled back.
+
+    A route that returns a schema commits even if it only reads. FastAPI validates the result on
+    another thread, and under load all threads can be waiting for the connection that it holds.
+    """
     with Session(connection.app.state.engine, expire_on_commit=False) as session:
         yield session
 
