@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from './Button';
 import IconCircle from './IconCircle';
@@ -6,20 +6,26 @@ import Text from './Text';
 import { RADIUS, SPACING } from '../../constants/layout';
 import ArtworkBackdrop from '../artwork/ArtworkBackdrop';
 
+const SHORT_WINDOW_HEIGHT = 700;
+
+const ArtworkCircle = ({ children }) => {
+  const size = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 140 : 220;
+
+  return (
+    <View style={[styles.artworkCircle, { width: size, height: size, padding: size / 16 }]}>
+      <ArtworkBackdrop />
+      {children}
+    </View>
+  );
+};
+
 /**
  * A centered message inside a scrolling container. A tab shows `artwork` (an element), and a
  * section shows an `icon`. `action` and `secondaryAction` are Button props.
  */
 const EmptyView = ({ artwork, icon, title, message, action, secondaryAction }) => (
   <View style={styles.container}>
-    {artwork ? (
-      <View style={styles.artworkCircle}>
-        <ArtworkBackdrop />
-        {artwork}
-      </View>
-    ) : (
-      <IconCircle icon={icon} size={72} />
-    )}
+    {artwork ? <ArtworkCircle>{artwork}</ArtworkCircle> : <IconCircle icon={icon} size={72} />}
     <View style={styles.text}>
       <Text role="heading" variant="figure" align="center">
         {title}
@@ -46,9 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   artworkCircle: {
-    width: 220,
-    height: 220,
-    padding: 14,
     justifyContent: 'center',
     borderRadius: RADIUS.round,
     overflow: 'hidden',
