@@ -1,19 +1,23 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { parse } from 'date-fns/parse';
 
-const PATTERNS_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const InlinePicker = ({ mode, value, isDark, onChange }) => {
+  const parts = { date: lightFormat(value, 'yyyy-MM-dd'), time: lightFormat(value, 'HH:mm') };
 
-const InlinePicker = ({ mode, value, isDark, onChange }) => (
-  <input
-    type={mode}
-    aria-label="Picker"
-    defaultValue={lightFormat(value, PATTERNS_BY_MODE[mode])}
-    style={{ padding: 12, fontSize: 20, colorScheme: isDark ? 'dark' : 'light' }}
-    onChange={({ target }) =>
-      target.value && onChange(parse(target.value, PATTERNS_BY_MODE[mode], value))
-    }
-  />
-);
+  const handleChange = ({ target }) => {
+    const { date, time } = { ...parts, [mode]: target.value };
+    if (target.value) onChange(new Date(`${date}T${time}`));
+  };
+
+  return (
+    <input
+      type={mode}
+      aria-label="Picker"
+      defaultValue={parts[mode]}
+      style={{ padding: 12, fontSize: 20, colorScheme: isDark ? 'dark' : 'light' }}
+      onChange={handleChange}
+    />
+  );
+};
 
 const datePicker = { InlinePicker };
 
