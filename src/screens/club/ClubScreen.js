@@ -12,6 +12,7 @@ import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import EmptyView from '../../components/ui/EmptyView';
 import LoadingView from '../../components/ui/LoadingView';
+import useClubExitToast from '../../hooks/useClubExitToast';
 import { useIsTableLoaded } from '../../hooks/useRecords';
 import { selectActiveClub } from '../../store/club/clubSelectors';
 
@@ -22,6 +23,7 @@ const ClubScreen = () => {
   const [isJoining, setIsJoining] = useState(false);
   const openCreateSheet = () => setIsCreating(true);
   const openJoinSheet = () => setIsJoining(true);
+  useClubExitToast();
 
   const emptyView = (
     <EmptyView

@@ -14,13 +14,14 @@ import Badge from '../../ui/Badge';
 import ErrorView from '../../ui/ErrorView';
 import Text from '../../ui/Text';
 
+const UNREADABLE_MESSAGE = 'The file is damaged or has a password. Share it to try another app.';
+
 /** Shows a PDF or an image. `file` is the result of `useFileUri` for the document's path. */
 const DocumentViewer = ({ document, file }) => {
   const styles = useThemedStyles(buildStyles);
   const { PdfView } = useServices().pdfViewer;
   const [page, setPage] = useState(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
-  const errorCode = isUnreadable ? 'corrupt_file' : file.errorCode;
   const handleError = () => setIsUnreadable(true);
 
   const handleRetry = () => {
@@ -28,12 +29,12 @@ const DocumentViewer = ({ document, file }) => {
     file.retry();
   };
 
-  if (errorCode) {
+  if (isUnreadable || file.errorCode) {
     return (
       <ScreenScrollView>
         <ErrorView
           title="Can't open this document"
-          message={getErrorMessage(errorCode)}
+          message={isUnreadable ? UNREADABLE_MESSAGE : getErrorMessage(file.errorCode)}
           onRetry={handleRetry}
         />
       </ScreenScrollView>

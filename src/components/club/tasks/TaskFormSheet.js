@@ -1,5 +1,6 @@
 import RECORD_FIELDS from '../../../constants/recordFields.json';
 import DateField from '../../forms/DateField';
+import DeletedRecordNotice from '../../forms/DeletedRecordNotice';
 import SelectField from '../../forms/SelectField';
 import TextField from '../../forms/TextField';
 import RecordFormSheet from '../../modals/RecordFormSheet';
@@ -13,6 +14,7 @@ const TaskFormSheet = ({ clubId, roster, task, onSaved, onClose }) => (
     onSaved={onSaved}
     onClose={onClose}
   >
+    <DeletedRecordNotice table="clubTasks" record={task} noun="task" />
     <TextField
       name="title"
       label="Task"

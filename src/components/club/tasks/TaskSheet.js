@@ -8,24 +8,31 @@ import { useDispatch } from 'react-redux';
 import TaskFormSheet from './TaskFormSheet';
 import { TASK_STATUSES } from '../../../constants/club';
 import { canChangeTaskStatus, getAssigneeName, isTaskOverdue } from '../../../domain/club/tasks';
+import { useRecord } from '../../../hooks/useRecords';
 import { updateRecord } from '../../../store/records/recordThunks';
 import { formatLongDate } from '../../../utils/dates';
 import RowGroup from '../../cards/RowGroup';
+import DeletedRecordNotice from '../../forms/DeletedRecordNotice';
 import Sheet from '../../modals/Sheet';
 import Badge from '../../ui/Badge';
 import ChipGroup from '../../ui/ChipGroup';
 import ListRow from '../../ui/ListRow';
 import DeleteRecordDialog from '../DeleteRecordDialog';
 
-const TaskSheet = ({ task, roster, today, onClose }) => {
+/** Shows the current version of `initialTask`, and stays open if another device deletes it. */
+const TaskSheet = ({ initialTask, roster, today, onClose }) => {
   const dispatch = useDispatch();
+  const currentTask = useRecord('clubTasks', initialTask.id);
   const [isEditing, setIsEditing] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const canChangeStatus = canChangeTaskStatus(task, roster);
+  const isDeleted = !currentTask;
+  const task = currentTask ?? initialTask;
+  const canChangeStatus = !isDeleted && canChangeTaskStatus(task, roster);
   const statusOption = TASK_STATUSES.find(({ value }) => value === task.status);
 
   return (
     <Sheet title={task.title} onClose={onClose}>
+      <DeletedRecordNotice table="clubTasks" record={task} noun="task" />
       {canChangeStatus && (
         <ChipGroup
           label="Status"
@@ -48,7 +55,7 @@ const TaskSheet = ({ task, roster, today, onClose }) => {
           />
         )}
       </RowGroup>
-      {roster.isAdmin && (
+      {roster.isAdmin && !isDeleted && (
         <RowGroup>
           <ListRow icon={faPen} title="Edit task" onPress={() => setIsEditing(true)} />
           <ListRow

@@ -8,7 +8,7 @@ import TaskSheet from './TaskSheet';
 import { TASK_STATUSES } from '../../../constants/club';
 import { groupTasks } from '../../../domain/club/tasks';
 import useCurrentTime from '../../../hooks/useCurrentTime';
-import { useRecord, useRecordsByField } from '../../../hooks/useRecords';
+import { useRecordsByField } from '../../../hooks/useRecords';
 import { toDateString } from '../../../utils/dates';
 import GroupedList from '../../layout/GroupedList';
 import AddButton from '../../ui/AddButton';
@@ -34,9 +34,8 @@ const TasksSection = ({ club, roster }) => {
   const tasks = useRecordsByField('clubTasks', 'clubId', club.id);
   const today = toDateString(useCurrentTime());
   const [filter, setFilter] = useState('all');
-  const [openTaskId, setOpenTaskId] = useState(null);
+  const [openTask, setOpenTask] = useState(null);
   const [isAdding, setIsAdding] = useState(false);
-  const openTask = useRecord('clubTasks', openTaskId);
   const hasTasks = tasks.length > 0;
   const hasAddButton = roster.isAdmin && hasTasks;
   const filteredTasks = tasks.filter(
@@ -71,12 +70,7 @@ const TasksSection = ({ club, roster }) => {
         }
         sections={buildTaskSections(filteredTasks, today)}
         renderRow={(task) => (
-          <TaskRow
-            task={task}
-            roster={roster}
-            today={today}
-            onPress={() => setOpenTaskId(task.id)}
-          />
+          <TaskRow task={task} roster={roster} today={today} onPress={() => setOpenTask(task)} />
         )}
         emptyView={emptyView}
         hasAddButton={hasAddButton}
@@ -92,10 +86,10 @@ const TasksSection = ({ club, roster }) => {
       )}
       {openTask && (
         <TaskSheet
-          task={openTask}
+          initialTask={openTask}
           roster={roster}
           today={today}
-          onClose={() => setOpenTaskId(null)}
+          onClose={() => setOpenTask(null)}
         />
       )}
     </>
