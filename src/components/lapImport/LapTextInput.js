@@ -36,8 +36,8 @@ const LapTextInput = ({ ref, text, errorMessage, onChangeText }) => {
           {LABEL}
         </Text>
         <Button
-          label="min:sec"
-          aria-label="Colon after the minutes"
+          label="Min:sec"
+          accessibilityHint="Types the colon after the minutes"
           variant="muted"
           isPill
           onPress={() => insertCharacter(':')}

@@ -17,6 +17,8 @@ import CodedError from '../../utils/CodedError';
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 // The byte order mark, zero-width characters and direction marks.
 const INVISIBLE_CHARACTERS = /[\uFEFF\u200B-\u200F\u2060]/g;
+// No-break spaces, and the full-width digits, point and colon.
+const COMPATIBILITY_CHARACTERS = /[\u00A0\u2002-\u200A\u202F\u3000\uFF0E\uFF10-\uFF1A]+/g;
 const SUMMARY_LABEL =
   /^(total|sum|subtotal|grand total|result|best|fastest|slowest|worst|average|avg|mean|median|top|consistency|ideal gap|std)\b/i;
 
@@ -24,8 +26,7 @@ const SUMMARY_LABEL =
 export const splitLines = (text) =>
   text
     .replace(INVISIBLE_CHARACTERS, '')
-    // Converts no-break spaces and full-width digits.
-    .normalize('NFKC')
+    .replace(COMPATIBILITY_CHARACTERS, (characters) => characters.normalize('NFKC'))
     .split(LINE_BREAK)
     .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }))
     .filter((line) => line.text.trim() !== '');
