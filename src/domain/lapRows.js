@@ -6,10 +6,10 @@ const SLOW_LAP_MEDIAN_PERCENT = 110;
 export const FIRST_CROSSING_INDEX = -1;
 
 /** Returns one row per lap, numbered as on the official sheet. `lapIndex` refers to `laps`. */
-export const buildLapRows = (session, laps) => {
+export const buildLapRows = (session, laps, analysis = analyzeLaps(laps)) => {
   const exclusions = getExclusions(laps);
   const firstLapNumber = getFirstLapNumber(session);
-  const { bestMs, medianMs } = analyzeLaps(laps);
+  const { bestMs, medianMs } = analysis;
   const bestLapIndex = laps.findIndex(({ ms }, index) => ms === bestMs && !exclusions[index]);
 
   return laps.map(({ id, ms }, lapIndex) => ({

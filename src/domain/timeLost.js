@@ -1,20 +1,18 @@
 import { sum } from 'd3-array';
 
-import { analyzeLaps, computePace, computeResult } from './lapAnalysis';
-import { buildLapRows } from './lapRows';
+import { computePace, computeResult } from './lapAnalysis';
 
 /**
- * Finds the laps over 110% of the median, excluded ones too, and their cost against the median.
+ * Sums what the slow laps of `lapRows` cost against the median, excluded laps too.
  * `projectedResult` is the pace with those laps at the median, or null in an open-ended run.
  * Returns null when no lap is slow.
  */
-export const computeTimeLost = (session, laps) => {
-  const slowLaps = buildLapRows(session, laps).filter((row) => row.isSlow);
+export const computeTimeLost = (session, lapRows, { medianMs }) => {
+  const slowLaps = lapRows.filter((row) => row.isSlow);
   if (slowLaps.length === 0) return null;
 
-  const { medianMs } = analyzeLaps(laps);
   const lostMs = sum(slowLaps, ({ ms }) => ms - medianMs);
-  const { lapCount, totalMs } = computeResult(session, laps);
+  const { lapCount, totalMs } = computeResult(session, lapRows);
   return {
     lapNumbers: slowLaps.map(({ lapNumber }) => lapNumber),
     lostMs,

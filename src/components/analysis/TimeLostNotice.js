@@ -28,8 +28,8 @@ const StrongText = ({ children }) => (
 );
 
 /** Says which laps cost time against the median. It renders nothing when none did. */
-const TimeLostNotice = ({ session, laps }) => {
-  const timeLost = computeTimeLost(session, laps);
+const TimeLostNotice = ({ session, lapRows, analysis }) => {
+  const timeLost = computeTimeLost(session, lapRows, analysis);
   if (!timeLost) return null;
   const { lapNumbers, lostMs, projectedResult } = timeLost;
 

@@ -31,7 +31,7 @@ const SessionAnalysis = ({ session, navigation }) => {
   const { laps, analysis, venue } = report;
   const areLapsLoaded = useIsTableLoaded('laps');
   const [sheet, setSheet] = useState(null);
-  const lapRows = useMemo(() => buildLapRows(session, laps), [session, laps]);
+  const lapRows = useMemo(() => buildLapRows(session, laps, analysis), [session, laps, analysis]);
   const listRows = areLapsLoaded ? prependFirstCrossingRow(session, lapRows) : [];
 
   const closeSheet = () => setSheet(null);
@@ -61,7 +61,7 @@ const SessionAnalysis = ({ session, navigation }) => {
       <FigureGrid analysis={analysis} />
       <PersonalBestCard report={report} onPress={openProgress} />
       <SessionChart lapRows={lapRows} analysis={analysis} />
-      <TimeLostNotice session={session} laps={laps} />
+      <TimeLostNotice session={session} lapRows={lapRows} analysis={analysis} />
     </>
   );
 
