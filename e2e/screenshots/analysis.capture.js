@@ -120,8 +120,8 @@ test('session comparison', async ({ account, openDevice }) => {
   await captureScreen(page, 'session-comparison');
   await touchChart(page);
   await captureScreen(page, 'session-comparison-touched');
-  await page.getByText('Center diff oil').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'session-comparison-setups');
+  await page.getByRole('group', { name: /^Consistency of all laps/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'session-comparison-figures');
 });
 
 test('progress', async ({ account, openDevice }) => {

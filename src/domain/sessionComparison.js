@@ -4,6 +4,8 @@ import { getSessionVenue, getVenueKey } from './sessionHistory';
 import { formatShortDate, formatTime } from '../utils/dates';
 import { formatResult, MISSING_FIGURE } from '../utils/lapTimes';
 
+const PRIMARY_FIGURE_KEYS = ['bestMs', 'averageMs', 'consistencyPercent'];
+
 const NAME_SOURCES = [
   ({ session }) => session.label,
   ({ session }) => formatShortDate(session.startedAt),
@@ -19,25 +21,27 @@ export const getComparisonNames = (reports) =>
 
 const buildResultRow = (results) => ({
   label: 'Result',
+  isPrimary: true,
   texts: results.map((result) => (result.lapCount > 0 ? formatResult(result) : MISSING_FIGURE)),
   order: results.every(({ lapCount }) => lapCount > 0) ? compareResults(...results) : 0,
 });
 
-/** Returns rows of `{label, cells}` for two session reports. A cell is `{text, isBetter}`. */
+/** Returns `[{label, isPrimary, cells}]` for two session reports. A cell is `{text, isBetter}`. */
 export const buildComparisonRows = (reports) => {
   const analyses = reports.map(({ analysis }) => analysis);
   const figureRows = listFigures(...analyses).map((figure) => {
     const values = analyses.map((analysis) => analysis[figure.key]);
     return {
       label: figure.label,
+      isPrimary: PRIMARY_FIGURE_KEYS.includes(figure.key),
       texts: values.map((value) => figure.formatValue(value)),
       order: compareFigureValues(figure, ...values),
     };
   });
 
   return [buildResultRow(reports.map(({ result }) => result)), ...figureRows].map(
-    ({ label, texts, order }) => ({
-      label,
+    ({ texts, order, ...row }) => ({
+      ...row,
       cells: [
         { text: texts[0], isBetter: order < 0 },
         { text: texts[1], isBetter: order > 0 },

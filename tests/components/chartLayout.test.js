@@ -1,23 +1,23 @@
+import { LAP_NUMBER_AXIS, LAP_TIME_AXIS } from '../../src/components/analysis/lapChart';
 import { buildChartLayout, downsamplePoints } from '../../src/components/charts/chartLayout';
-
-const AXIS = { formatTick: String };
 
 const buildPoints = (values) => values.map((y, index) => ({ x: index + 1, y }));
 
-const buildLayout = (points) => buildChartLayout({ points, width: 320, xAxis: AXIS, yAxis: AXIS });
+const buildLayout = (points) =>
+  buildChartLayout({ points, width: 320, xAxis: LAP_NUMBER_AXIS, yAxis: LAP_TIME_AXIS });
 
 const getLabels = (ticks) => ticks.map(({ label }) => label);
 
 test('fits the y axis to the included points', () => {
   const points = [...buildPoints([19_200, 21_900]), { x: 3, y: 60_000, isExcluded: true }];
 
-  expect(getLabels(buildLayout(points).yTicks)).toEqual(['19000', '20000', '21000', '22000']);
+  expect(getLabels(buildLayout(points).yTicks)).toEqual(['19s', '20s', '21s', '22s']);
 });
 
 test('centers a single point', () => {
   const { xScale, yScale } = buildLayout(buildPoints([20_000]));
 
-  expect([xScale(1), yScale(20_000)]).toEqual([179, 75]);
+  expect([xScale(1), yScale(20_000)]).toEqual([182, 75]);
 });
 
 test('has no y ticks when every point is excluded', () => {

@@ -13,6 +13,11 @@ const getLaidOutChart = () => {
   return chart;
 };
 
+const tapChart = (chart, locationX) => {
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX } });
+  fireEvent(chart, 'responderRelease');
+};
+
 test('explains a figure when it is pressed', async () => {
   await openSession({ lapTimesMs: LAP_TIMES_MS });
 
@@ -55,9 +60,19 @@ test('selects the lap nearest to a touch on the chart', async () => {
   await openSession({ lapTimesMs: LAP_TIMES_MS });
   const chart = getLaidOutChart();
 
-  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 300 } });
+  tapChart(chart, 300);
 
   expect(chart).toHaveAccessibilityValue({ text: 'Lap 4 · 1:00.000 · excluded' });
+});
+
+test('clears the selection on a second touch of the same lap', async () => {
+  await openSession({ lapTimesMs: LAP_TIMES_MS });
+  const chart = getLaidOutChart();
+  tapChart(chart, 300);
+
+  tapChart(chart, 300);
+
+  expect(chart).toHaveAccessibilityValue({ text: 'No point selected' });
 });
 
 test('steps through the laps of the chart with a screen reader', async () => {

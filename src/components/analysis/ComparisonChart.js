@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { convertLapRowToPoint, LAP_NUMBER_AXIS, LAP_TIME_AXIS } from './lapChart';
+import { BEST_LAP_ITEM, convertLapRowToPoint, LAP_NUMBER_AXIS, LAP_TIME_AXIS } from './lapChart';
 import { buildLapRows } from '../../domain/lapRows';
 import { getComparisonNames } from '../../domain/sessionComparison';
 import Card from '../cards/Card';
@@ -11,10 +11,10 @@ const LINE_STYLES = [{ color: 'primary' }, { color: 'slower', isDashed: true }];
 
 const buildSeries = (reports) => {
   const names = getComparisonNames(reports);
-  return reports.map(({ session, laps }, index) => ({
+  return reports.map(({ session, laps, analysis }, index) => ({
     ...LINE_STYLES[index],
     label: names[index],
-    points: buildLapRows(session, laps).map(convertLapRowToPoint),
+    points: buildLapRows(session, laps, analysis).map(convertLapRowToPoint),
   }));
 };
 
@@ -25,7 +25,7 @@ const ComparisonChart = ({ reports }) => {
 
   return (
     <Card>
-      <ChartLegend items={series} />
+      <ChartLegend items={[...series, BEST_LAP_ITEM]} />
       <LineChart
         label="Lap time chart of both sessions"
         series={series}

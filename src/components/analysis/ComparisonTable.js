@@ -1,9 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CARD_PADDING, SPACING } from '../../constants/layout';
-import { buildComparisonRows, getComparisonNames } from '../../domain/sessionComparison';
+import useScaledWindowWidth from '../../hooks/useScaledWindowWidth';
+import useThemedStyles from '../../hooks/useThemedStyles';
 import RowGroup from '../cards/RowGroup';
 import Text from '../ui/Text';
+
+// Below this width, a label and two results do not fit on one line.
+const MIN_SINGLE_LINE_WIDTH = 320;
 
 const describeRow = ({ label, cells }, names) => {
   const descriptions = cells.map(
@@ -12,14 +16,15 @@ const describeRow = ({ label, cells }, names) => {
   return `${label}: ${descriptions.join(', ')}`;
 };
 
-/** The figures of two session reports. The better of each pair is green and underlined. */
-const ComparisonTable = ({ reports }) => {
-  const names = getComparisonNames(reports);
+/** Shows `rows` of `buildComparisonRows`. The better value has an outline as well as a color. */
+const ComparisonTable = ({ names, rows }) => {
+  const styles = useThemedStyles(buildStyles);
+  const isStacked = useScaledWindowWidth() < MIN_SINGLE_LINE_WIDTH;
+  const columnWidth = isStacked ? '48%' : '32%';
 
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
         {names.map((name) => (
           <Text
             key={name}
@@ -27,13 +32,13 @@ const ComparisonTable = ({ reports }) => {
             color="secondaryText"
             align="right"
             numberOfLines={2}
-            style={styles.cell}
+            style={{ width: columnWidth }}
           >
             {name}
           </Text>
         ))}
       </View>
-      {buildComparisonRows(reports).map((row) => (
+      {rows.map((row) => (
         <View
           key={row.label}
           accessible
@@ -41,17 +46,15 @@ const ComparisonTable = ({ reports }) => {
           aria-label={describeRow(row, names)}
           style={styles.row}
         >
-          <Text style={[styles.label, styles.labelText]}>{row.label}</Text>
+          <Text style={[styles.label, isStacked && styles.stackedLabel]}>{row.label}</Text>
           {row.cells.map(({ text, isBetter }, index) => (
-            <Text
-              key={names[index]}
-              variant="figureSmall"
-              color={isBetter ? 'faster' : 'text'}
-              align="right"
-              style={[index > 0 && styles.lastValue, isBetter && styles.betterValue]}
-            >
-              {text}
-            </Text>
+            <View key={names[index]} style={[styles.cell, index > 0 && { minWidth: columnWidth }]}>
+              <View style={isBetter && styles.betterValue}>
+                <Text variant="figureSmall" color={isBetter ? 'faster' : 'text'}>
+                  {text}
+                </Text>
+              </View>
+            </View>
           ))}
         </View>
       ))}
@@ -59,19 +62,29 @@ const ComparisonTable = ({ reports }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const buildStyles = ({ colors }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },
-  label: { flex: 1 },
-  labelText: { fontSize: 15 },
-  cell: { width: '32%' },
-  lastValue: { minWidth: '32%' },
-  betterValue: { textDecorationLine: 'underline' },
+  label: { flexGrow: 1, flexBasis: 44, fontSize: 15 },
+  stackedLabel: { flexBasis: '100%' },
+  cell: { alignItems: 'flex-end' },
+  // The negative margins keep the digits in line with those of the other rows.
+  betterValue: {
+    marginHorizontal: -5,
+    marginVertical: -1,
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: 7,
+    backgroundColor: colors.muted,
+  },
 });
 
 export default ComparisonTable;

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { listFigures } from '../../domain/sessionFigures';
+import useScaledWindowWidth from '../../hooks/useScaledWindowWidth';
 import { formatCount } from '../../utils/text';
 import Card from '../cards/Card';
 import Sheet from '../modals/Sheet';
@@ -35,11 +36,11 @@ const FigureSheet = ({ figure, value, onClose }) => (
 
 /** The figures of `analysis`. Pressing one explains it. */
 const FigureGrid = ({ analysis }) => {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useScaledWindowWidth() < MIN_THREE_COLUMN_WIDTH;
   const [explainedKey, setExplainedKey] = useState(null);
   const figures = listFigures(analysis);
   const explainedFigure = figures.find(({ key }) => key === explainedKey);
-  const cellStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.halfCell : styles.thirdCell;
+  const cellStyle = isNarrow ? styles.halfCell : styles.thirdCell;
 
   return (
     <Card style={styles.grid}>

@@ -29,7 +29,7 @@ const LapRow = ({ row, onPress }) => {
       <Text variant="caption" color="secondaryText" style={styles.label}>
         {row.label}
       </Text>
-      <Text variant="figureSmall" color={timeColor} style={row.isExcluded && styles.excludedTime}>
+      <Text variant="figureSmall" color={timeColor}>
         {time}
       </Text>
       <Text
@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   label: { minWidth: 48 },
-  excludedTime: { textDecorationLine: 'line-through' },
   note: { flex: 1, fontVariant: ['tabular-nums'] },
 });
 

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -33,8 +34,15 @@ const selectFigureValue = (state, sessionId, figureKey) =>
     ? selectBestLapMs(state, sessionId)
     : selectSessionAnalysis(state, sessionId)[figureKey];
 
+/** Spreads ticks from the oldest session to the newest, so that both dates are shown. */
+const getSessionTicks = (firstX, lastX, intervalCount) => {
+  const step = (lastX - firstX) / intervalCount;
+  return [...new Set(range(intervalCount + 1).map((index) => Math.round(firstX + index * step)))];
+};
+
 /** `sessions` are newest first, so a session's x is its negated index. */
 const buildSessionAxis = (sessions) => ({
+  getTicks: getSessionTicks,
   formatTick: (x) => formatShortDate(sessions[-x].startedAt),
   formatValue: (x) => joinDetails(formatShortDate(sessions[-x].startedAt), sessions[-x].label),
 });

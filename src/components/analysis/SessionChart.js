@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 
-import { convertLapRowToPoint, LAP_NUMBER_AXIS, LAP_TIME_AXIS } from './lapChart';
+import { BEST_LAP_ITEM, convertLapRowToPoint, LAP_NUMBER_AXIS, LAP_TIME_AXIS } from './lapChart';
 import Card from '../cards/Card';
 import ChartLegend from '../charts/ChartLegend';
 import LineChart from '../charts/LineChart';
 
-const BEST_LAP_ITEM = { label: 'Best', color: 'bestLap', isDot: true };
 const AVERAGE_ITEM = { label: 'Average', color: 'secondaryText', isDashed: true, isThin: true };
 const EXCLUDED_ITEM = { label: 'Excluded', color: 'primary', isDot: true, isHollow: true };
 

@@ -1,9 +1,10 @@
 import { faCodeCompare } from '@fortawesome/free-solid-svg-icons/faCodeCompare';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ShareSessionButton from './ShareSessionButton';
 import { SPACING } from '../../constants/layout';
+import useScaledWindowWidth from '../../hooks/useScaledWindowWidth';
 import { formatResult } from '../../utils/lapTimes';
 import { joinDetails } from '../../utils/text';
 import Header from '../layout/Header';
@@ -12,11 +13,14 @@ import Button from '../ui/Button';
 import Figure from '../ui/Figure';
 
 const MIN_LARGE_RESULT_WIDTH = 375;
+const MAX_LARGE_RESULT_LENGTH = '15/5:18.652'.length;
 
 const SessionHeader = ({ report, hasResult, menuItems }) => {
   const { session, result, event, venue, car } = report;
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useScaledWindowWidth() < MIN_LARGE_RESULT_WIDTH;
+  const resultText = formatResult(result);
+  const isCompact = isNarrow || resultText.length > MAX_LARGE_RESULT_LENGTH;
 
   return (
     <Header
@@ -36,8 +40,8 @@ const SessionHeader = ({ report, hasResult, menuItems }) => {
               'Laps / time',
               session.finishPosition && `P${session.finishPosition}`,
             )}
-            value={formatResult(result)}
-            variant={width / fontScale < MIN_LARGE_RESULT_WIDTH ? 'title' : 'figureLarge'}
+            value={resultText}
+            variant={isCompact ? 'title' : 'figureLarge'}
             isOnBrand
           />
           <Button

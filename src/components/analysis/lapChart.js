@@ -1,7 +1,12 @@
-// What the session's chart and the comparison's chart have in common.
+import { ticks } from 'd3-array';
+
 import { formatLapTime, formatLapTimeTick } from '../../utils/lapTimes';
 
+export const BEST_LAP_ITEM = { label: 'Best', color: 'bestLap', isDot: true };
+
 export const LAP_NUMBER_AXIS = {
+  getTicks: (firstX, lastX, intervalCount) =>
+    ticks(firstX, lastX, intervalCount).filter(Number.isInteger),
   formatTick: (lapNumber) => String(lapNumber),
   formatValue: (lapNumber) => `Lap ${lapNumber}`,
 };

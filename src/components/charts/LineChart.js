@@ -1,5 +1,5 @@
 import { bisectCenter, sort } from 'd3-array';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildChartLayout, CHART_HEIGHT } from './chartLayout';
@@ -27,11 +27,13 @@ const findPointsAt = (series, x, yAxis) =>
  *
  * `series` is `[{label?, color, isDashed?, points}]`, with at least one point in all. A point is
  * `{x, y, isExcluded?, isBest?}`, in ascending order of its integer `x`. `xAxis` and `yAxis` are
- * `{formatTick, formatValue}`. `referenceY` adds a dashed horizontal line.
+ * `{formatTick, formatValue}`, and `xAxis` also has `getTicks(firstX, lastX, intervalCount)`.
+ * `referenceY` adds a dashed horizontal line.
  */
 const LineChart = ({ label, series, xAxis, yAxis, referenceY = null }) => {
   const [width, setWidth] = useState(0);
   const [selectedX, setSelectedX] = useState(null);
+  const previousSelectionRef = useRef(null);
   const points = useMemo(() => series.flatMap((item) => item.points), [series]);
   const xValues = useMemo(() => sort(new Set(points.map(({ x }) => x))), [points]);
   const layout = useMemo(
@@ -49,8 +51,19 @@ const LineChart = ({ label, series, xAxis, yAxis, referenceY = null }) => {
       )
     : 'No point selected';
 
-  const handleTouch = ({ nativeEvent: { locationX } }) => {
+  const selectNearestPoint = ({ nativeEvent: { locationX } }) => {
     setSelectedX(xValues[bisectCenter(xValues, layout.xScale.invert(locationX))]);
+  };
+
+  const handleTouchStart = (event) => {
+    previousSelectionRef.current = selectedX;
+    selectNearestPoint(event);
+  };
+
+  // A second touch on the selected point closes its tooltip.
+  const handleTouchEnd = () => {
+    const previousX = previousSelectionRef.current;
+    setSelectedX((x) => (x === previousX ? null : x));
   };
 
   const handleAccessibilityAction = ({ nativeEvent: { actionName } }) => {
@@ -72,8 +85,9 @@ const LineChart = ({ label, series, xAxis, yAxis, referenceY = null }) => {
       onAccessibilityAction={handleAccessibilityAction}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
+      onResponderGrant={handleTouchStart}
+      onResponderMove={selectNearestPoint}
+      onResponderRelease={handleTouchEnd}
       // The list has taken over the touch to scroll.
       onResponderTerminate={() => setSelectedX(null)}
     >

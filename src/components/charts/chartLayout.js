@@ -1,4 +1,4 @@
-import { extent, greatest, groups, least, max, range } from 'd3-array';
+import { extent, greatest, groups, least, max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 export const CHART_HEIGHT = 168;
@@ -24,14 +24,13 @@ const computeValueDomain = (values) => {
 const estimateLabelWidth = (labels) =>
   AXIS_CHARACTER_WIDTH * (max(labels, (label) => label.length) ?? 0);
 
-/** Returns as many evenly spaced ticks as fit, each moved inward if its label would be clipped. */
-const buildXTicks = (xScale, formatTick, width) => {
+/** Returns as many ticks as fit, each moved inward if its label would be clipped. */
+const buildXTicks = (xScale, { getTicks, formatTick }, width) => {
   const [firstX, lastX] = xScale.domain();
   const [left, right] = xScale.range();
   const labelWidth = estimateLabelWidth([firstX, lastX].map(formatTick));
   const intervalCount = Math.max(1, Math.floor((right - left) / (1.5 * labelWidth + X_TICK_GAP)));
-  const step = Math.max(1, Math.ceil((lastX - firstX) / intervalCount));
-  return range(firstX, lastX + 1, step).map((x) => ({
+  return getTicks(firstX, lastX, intervalCount).map((x) => ({
     offset: Math.min(xScale(x), width - labelWidth / 2),
     label: formatTick(x),
   }));
@@ -58,7 +57,7 @@ export const buildChartLayout = ({ points, width, xAxis, yAxis }) => {
     plotBottom: PLOT_BOTTOM,
     xScale,
     yScale,
-    xTicks: buildXTicks(xScale, xAxis.formatTick, width),
+    xTicks: buildXTicks(xScale, xAxis, width),
     yTicks,
   };
 };

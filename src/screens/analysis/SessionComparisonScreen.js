@@ -7,6 +7,8 @@ import Header from '../../components/layout/Header';
 import MissingRecordScreen from '../../components/layout/MissingRecordScreen';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import SectionHeading from '../../components/ui/SectionHeading';
+import { buildComparisonRows, getComparisonNames } from '../../domain/sessionComparison';
 import { useRecord } from '../../hooks/useRecords';
 import useSessionReport from '../../hooks/useSessionReport';
 import { joinDetails } from '../../utils/text';
@@ -18,6 +20,8 @@ const SessionComparison = ({ firstSession, secondSession }) => {
   const firstReport = useSessionReport(firstSession);
   const secondReport = useSessionReport(secondSession);
   const reports = useMemo(() => [firstReport, secondReport], [firstReport, secondReport]);
+  const names = getComparisonNames(reports);
+  const rows = buildComparisonRows(reports);
   const subtitle = joinDetails(
     joinNames(reports.map(({ venue }) => venue)),
     joinNames(reports.map(({ car }) => car?.name)),
@@ -27,8 +31,10 @@ const SessionComparison = ({ firstSession, secondSession }) => {
     <Screen header={<Header title="Compare sessions" subtitle={subtitle} />}>
       <ScreenScrollView>
         <ComparisonChart reports={reports} />
-        <ComparisonTable reports={reports} />
+        <ComparisonTable names={names} rows={rows.filter((row) => row.isPrimary)} />
         <ComparisonSetups reports={reports} />
+        <SectionHeading title="More figures" />
+        <ComparisonTable names={names} rows={rows.filter((row) => !row.isPrimary)} />
       </ScreenScrollView>
     </Screen>
   );

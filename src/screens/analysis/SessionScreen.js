@@ -68,7 +68,7 @@ const SessionAnalysis = ({ session, navigation }) => {
   const emptyView = (
     <EmptyView
       icon={faStopwatch}
-      title="No laps yet"
+      title={session.firstCrossingMs === null ? 'No laps yet' : 'No full laps yet'}
       message="Type the lap times, or paste them from the track's timing system."
       action={{ label: 'Add laps', icon: faPaste, onPress: openAddLaps }}
     />
