@@ -7,7 +7,7 @@ import { useDispatch } from 'react-redux';
 import { SPACING } from '../../constants/layout';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { exportAccount } from '../../store/auth/accountThunks';
-import { formatNumber } from '../../utils/numbers';
+import { formatFileSize } from '../../utils/fileSizes';
 import { joinDetails } from '../../utils/text';
 import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
@@ -19,10 +19,7 @@ const ExportRow = () => {
     setByteCount(0);
     return dispatch(exportAccount(({ bytesWritten }) => setByteCount(bytesWritten)));
   });
-  const progressText = joinDetails(
-    'Downloading',
-    byteCount > 0 && `${formatNumber(Math.ceil(byteCount / 1e6))} MB`,
-  );
+  const progressText = joinDetails('Downloading', byteCount > 0 && formatFileSize(byteCount));
 
   return (
     <>

@@ -1,24 +1,29 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACING } from '../../constants/layout';
+import { RADIUS, SPACING } from '../../constants/layout';
 import RECORD_FIELDS from '../../constants/recordFields.json';
+import { getInitials } from '../../domain/club/members';
+import useThemedStyles from '../../hooks/useThemedStyles';
 import Card from '../cards/Card';
 import TextField from '../forms/TextField';
 import FormSheet from '../modals/FormSheet';
 import IconButton from '../ui/IconButton';
-import IconCircle from '../ui/IconCircle';
 import Text from '../ui/Text';
 
 /** `onChange` receives the changed fields of `user`. */
-const ProfileCard = ({ user: { displayName, email }, onChange }) => {
+const ProfileCard = ({ user: { displayName = '', email }, onChange }) => {
+  const styles = useThemedStyles(buildStyles);
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <Card style={styles.card}>
-      <IconCircle icon={faUser} size={52} color="onHighlight" backgroundColor="highlight" />
+      <View aria-hidden style={styles.avatar}>
+        <Text variant="figure" color="onHighlight" allowFontScaling={false}>
+          {getInitials(displayName)}
+        </Text>
+      </View>
       <View style={styles.text}>
         <Text variant="figure" numberOfLines={2}>
           {displayName}
@@ -56,8 +61,16 @@ const ProfileCard = ({ user: { displayName, email }, onChange }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const buildStyles = ({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  avatar: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.highlight,
+  },
   text: { flex: 1 },
 });
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import ErrorView from '../../components/ui/ErrorView';
@@ -9,9 +10,10 @@ import { restoreSignIn } from '../../store/auth/authThunks';
 const StartupErrorScreen = () => {
   const dispatch = useDispatch();
   const styles = useThemedStyles(buildStyles);
+  const insets = useSafeAreaInsets();
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { borderTopWidth: insets.top }]}>
       <ErrorView
         title="Can't open your records"
         message="Rostrum couldn't read this phone's storage. Nothing was changed or removed."
@@ -22,7 +24,13 @@ const StartupErrorScreen = () => {
 };
 
 const buildStyles = ({ colors }) => ({
-  screen: { flex: 1, padding: SCREEN_GUTTER, backgroundColor: colors.background },
+  // The top border is the background of the status bar, whose text is light.
+  screen: {
+    flex: 1,
+    padding: SCREEN_GUTTER,
+    borderColor: colors.brand,
+    backgroundColor: colors.background,
+  },
 });
 
 export default StartupErrorScreen;

@@ -1,6 +1,7 @@
 import { selectAuth, selectUser } from './authSlice';
 import { handleAccountDeletion } from './authThunks';
 import { getToday } from '../../utils/dates';
+import { changeMemberRole } from '../club/clubThunks';
 import { updateRecord } from '../records/recordThunks';
 
 export const updateUser = (fields) => (dispatch, getState) => {
@@ -28,27 +29,28 @@ export const exportAccount =
     );
   };
 
-const requestDeletion = async (api, { password, nextAdminIdsByClubId = {} }) => {
-  const request = { method: 'post', url: '/account/deletion', data: { password } };
-  try {
-    await api.sendRequest(request);
-  } catch (error) {
-    if (error.code !== 'last_admin') throw error;
-    // The server checks the password first, so a wrong one promotes nobody.
-    for (const [clubId, userId] of Object.entries(nextAdminIdsByClubId)) {
-      const url = `/clubs/${clubId}/members/${userId}`;
-      await api.sendRequest({ method: 'patch', url, data: { role: 'admin' } });
+const requestDeletion =
+  ({ password, nextAdminIdsByClubId = {} }) =>
+  async (dispatch, _, { api }) => {
+    const request = { method: 'post', url: '/account/deletion', data: { password } };
+    try {
+      await api.sendRequest(request);
+    } catch (error) {
+      if (error.code !== 'last_admin') throw error;
+      // The server checks the password first, so a wrong one promotes nobody.
+      for (const [clubId, userId] of Object.entries(nextAdminIdsByClubId)) {
+        await dispatch(changeMemberRole({ clubId, userId }, 'admin'));
+      }
+      await api.sendRequest(request);
     }
-    await api.sendRequest(request);
-  }
-};
+  };
 
 /** `values` is `{password, nextAdminIdsByClubId?}`. */
 export const deleteAccount =
   (values) =>
-  async (dispatch, _, { api, userSession }) => {
+  async (dispatch, _, { userSession }) => {
     try {
-      await requestDeletion(api, values);
+      await dispatch(requestDeletion(values));
     } catch (error) {
       // The pull gets `account_deleted` if only the response was lost, or else the current roles.
       userSession.syncNow();
