@@ -31,12 +31,13 @@ const renderLabel = async ({ name, code }) => {
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
-/** Resolves to a printable HTML document with one label for each of `items`. */
-export const renderLabelSheet = async (items) => {
+/** Resolves to an HTML document with a label for each of `items`, or to null if `signal` aborts. */
+export const renderLabelSheet = async (items, signal) => {
   const pages = [];
   for (const startIndex of range(0, items.length, LABELS_PER_PAGE)) {
     // Encoding is CPU-bound, and a long list must not block touch handling.
     if (startIndex > 0) await yieldToEventLoop();
+    if (signal?.aborted) return null;
     const pageItems = items.slice(startIndex, startIndex + LABELS_PER_PAGE);
     const labels = await Promise.all(pageItems.map(renderLabel));
     pages.push(`<section>${labels.join('')}</section>`);

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { countLabelPages, renderLabelSheet } from '../../domain/labelSheet';
@@ -7,16 +7,16 @@ import ConfirmDialog from '../modals/ConfirmDialog';
 
 const PrintLabelsDialog = ({ items, onClose }) => {
   const { printing } = useServices();
-  const isClosedRef = useRef(false);
+  const [abortController] = useState(() => new AbortController());
   const pageCount = countLabelPages(items.length);
 
   const printLabels = async () => {
-    const html = await renderLabelSheet(items);
-    if (!isClosedRef.current) await printing.printHtml(html);
+    const html = await renderLabelSheet(items, abortController.signal);
+    if (html) await printing.printHtml(html);
   };
 
   const handleClose = () => {
-    isClosedRef.current = true;
+    abortController.abort();
     onClose();
   };
 
