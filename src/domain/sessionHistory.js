@@ -2,11 +2,18 @@ import { groups, mean, min } from 'd3-array';
 
 import { createSearchMatcher, joinDetails, normalizeText } from '../utils/text';
 
+// Normalizing is slow, and thousands of sessions share a few venues.
+const keysByVenue = new Map();
+
 /** A session of an event is at that event's venue. Null when no venue is known. */
 export const getSessionVenue = (session, event) => event?.venue ?? session.venue ?? null;
 
 /** Venue names that differ only in case, accents or spacing have the same key. */
-export const getVenueKey = (venue) => normalizeText(venue ?? '').replace(/\s+/g, '');
+export const getVenueKey = (venue) => {
+  if (!keysByVenue.has(venue))
+    keysByVenue.set(venue, normalizeText(venue ?? '').replace(/\s+/g, ''));
+  return keysByVenue.get(venue);
+};
 
 /** Returns `[{key, name, sessions}]` in the order of `sessions`. */
 export const groupSessionsByVenue = (sessions, eventsById) => {
