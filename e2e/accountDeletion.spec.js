@@ -1,10 +1,6 @@
-import {
-  createClub,
-  failNextRequest,
-  openDeletionScreen,
-  submitDeletion,
-} from './support/accountActions';
+import { failNextRequest, openDeletionScreen, submitDeletion } from './support/accountActions';
 import { chooseOption, pressButton } from './support/actions';
+import { createTestClub } from './support/clubFixtures';
 import { expect, test } from './support/fixtures';
 
 const getDeletionNotice = (page) => page.getByText(/^This account was deleted/);
@@ -74,7 +70,7 @@ test('a device that a new password signed out clears itself at its next start', 
 });
 
 test('says that a club without another member goes too', async ({ account, openDevice }) => {
-  await createClub(account, { name: 'Garden Track' });
+  await createTestClub(account, 'Garden Track');
   const page = await openDevice(account);
 
   await openDeletionScreen(page);
@@ -88,7 +84,8 @@ test.describe('the last admin of a club with other members', () => {
 
   test.beforeEach(async ({ account, createAccount, openDevice }) => {
     member = await createAccount({ displayName: 'Mia Berg' });
-    await createClub(account, { name: 'Valley RC', members: [member] });
+    const club = await createTestClub(account, 'Valley RC');
+    await club.addMember(member);
     page = await openDevice(account);
     await openDeletionScreen(page);
     await page.getByRole('button', { name: 'Next admin of Valley RC' }).waitFor();

@@ -1,12 +1,7 @@
 import { captureScreen } from './captureScreen';
 import { buildLapRecords, buildRecord } from '../../dev/recordFactory';
 import { assignSequences, buildQueuedChanges } from '../../src/store/records/queuedChanges';
-import {
-  createClub,
-  failNextRequest,
-  openDeletionScreen,
-  submitDeletion,
-} from '../support/accountActions';
+import { failNextRequest, openDeletionScreen, submitDeletion } from '../support/accountActions';
 import {
   chooseOption,
   fillField,
@@ -16,6 +11,7 @@ import {
   pressButton,
   setOffline,
 } from '../support/actions';
+import { createTestClub } from '../support/clubFixtures';
 import { test } from '../support/fixtures';
 
 const captureWithText = async (page, text, name) => {
@@ -158,8 +154,9 @@ test('deletion', async ({ account, createAccount, openDevice }) => {
   const members = await Promise.all(
     ['Mia Berg', 'Tom Okafor'].map((displayName) => createAccount({ displayName })),
   );
-  await createClub(account, { name: 'Valley RC Club', members });
-  await createClub(account, { name: 'Garden Track' });
+  const club = await createTestClub(account);
+  await Promise.all(members.map(club.addMember));
+  await createTestClub(account, 'Garden Track');
   const page = await openDevice(account);
   await openDeletionScreen(page);
   await captureWithText(page, 'Garden Track', 'delete-account');
