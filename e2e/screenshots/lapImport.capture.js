@@ -1,6 +1,6 @@
 import { captureScreen } from './captureScreen';
 import { buildLapRecords } from '../../dev/recordFactory';
-import { chooseOption, fillField, openTab, pressButton } from '../support/actions';
+import { chooseOption, fillField, getField, openTab, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
 import { openAddLaps, openLapFile, pasteLapText } from '../support/lapImport';
 
@@ -39,8 +39,8 @@ test('typing and pasting', async ({ account, openDevice }) => {
   await fillField(page, 'Lap times', LAP_TIMES.join('\n'));
   await captureScreen(page, 'add-laps-preview');
 
-  await page.getByText('New session').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'add-laps-grid-start');
+  await page.getByText('Session details').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'add-laps-lap-list');
 
   await page.getByText('Count as run time').scrollIntoViewIfNeeded();
   await captureScreen(page, 'add-laps-session-fields');
@@ -87,6 +87,7 @@ test('appending to a session', async ({ account, openDevice }) => {
   await pressButton(page, 'More');
   await pressButton(page, 'Add laps');
 
+  await getField(page, 'Lap times').click();
   await fillField(page, 'Lap times', 'Lap 0: 3.2\nLap 1: 19.904\nLap 2: 19.377');
   await captureScreen(page, 'add-laps-append');
 });

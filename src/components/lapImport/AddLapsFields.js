@@ -56,8 +56,15 @@ const AddLapsFields = ({ target, isNewSession, hasEvent }) => {
       {plan ? (
         <>
           {runs.length > 1 && <RunField runs={runs} />}
-          <PreviewCard plan={plan} />
-          {plan.canStartFromGrid && <GridStartField isGridStart={plan.isGridStart} />}
+          {isNewSession && (
+            <ChoiceField name="sessionType" label="Type" options={SESSION_TYPES} isLabelHidden />
+          )}
+          <PreviewCard
+            plan={plan}
+            gridStartRow={
+              plan.canStartFromGrid && <GridStartField isGridStart={plan.isGridStart} />
+            }
+          />
           {plan.omittedCrossingMs !== null && (
             <Notice>
               {`This session already has its start, so the ${formatLapTime(plan.omittedCrossingMs)} from the grid to the line is left out.`}
@@ -69,8 +76,7 @@ const AddLapsFields = ({ target, isNewSession, hasEvent }) => {
       )}
       {plan && isNewSession && (
         <>
-          <SectionHeading title="New session" />
-          <ChoiceField name="sessionType" label="Type" options={SESSION_TYPES} isLabelHidden />
+          <SectionHeading title="Session details" />
           <DateTimeField name="startedAt" label="Start" />
           {!hasEvent && <VenueField />}
           <CarSetupFields />

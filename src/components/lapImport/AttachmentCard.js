@@ -9,8 +9,14 @@ import Notice from '../ui/Notice';
 
 const WRONG_SOURCE_HINT = ' If the file is from another source, open it again and choose that one.';
 
-/** Shows a file or a long pasted text. `onEdit`, if given, is offered as the way to fix an error. */
-const AttachmentCard = ({ attachment: { name, sourceName }, errorMessage, onEdit, onRemove }) => (
+/** Shows a file or a pasted text. With `canEdit`, it offers `onEdit` as the way to fix an error. */
+const AttachmentCard = ({
+  attachment: { name, sourceName },
+  errorMessage,
+  canEdit,
+  onEdit,
+  onRemove,
+}) => (
   <>
     <RowGroup>
       <ListRow
@@ -26,7 +32,7 @@ const AttachmentCard = ({ attachment: { name, sourceName }, errorMessage, onEdit
           />
         }
       />
-      {errorMessage && onEdit && (
+      {errorMessage && canEdit && (
         <ListRow icon={faPen} title="Edit as text" hasChevron onPress={onEdit} />
       )}
     </RowGroup>

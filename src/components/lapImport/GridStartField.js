@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
 
-import RowGroup from '../cards/RowGroup';
 import SwitchRow from '../ui/SwitchRow';
 
 /** Holds `gridStartChoice`, which stays null while the switch shows its default. */
@@ -10,14 +9,12 @@ const GridStartField = ({ isGridStart }) => {
   } = useController({ name: 'gridStartChoice' });
 
   return (
-    <RowGroup>
-      <SwitchRow
-        label="Lap 1 started from the grid"
-        hint="It counts in the result, but not for best lap or averages."
-        value={isGridStart}
-        onChange={onChange}
-      />
-    </RowGroup>
+    <SwitchRow
+      label="Lap 1 started from the grid"
+      hint="It then counts only in the result."
+      value={isGridStart}
+      onChange={onChange}
+    />
   );
 };
 

@@ -65,7 +65,8 @@ const LapSourceField = ({ errorMessage, validate }) => {
         <AttachmentCard
           attachment={attachment}
           errorMessage={errorMessage}
-          onEdit={lapSource.canEditAttachment ? lapSource.editAttachment : undefined}
+          canEdit={lapSource.canEditText(attachment.text)}
+          onEdit={() => lapSource.editText(attachment.text)}
           onRemove={lapSource.removeAttachment}
         />
       ) : (

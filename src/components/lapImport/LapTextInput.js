@@ -1,5 +1,6 @@
 import { faArrowTurnDown } from '@fortawesome/free-solid-svg-icons/faArrowTurnDown';
-import { useImperativeHandle, useRef } from 'react';
+import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
@@ -12,6 +13,7 @@ const LABEL = 'Lap times';
 
 /** A list typed on the decimal keypad, with the two keys that it lacks: colon and return. */
 const LapTextInput = ({ ref, text, errorMessage, onChangeText }) => {
+  const [inputMode, setInputMode] = useState('decimal');
   const inputRef = useRef(null);
   // The keys append until the input reports a cursor.
   const cursorIndexRef = useRef(Infinity);
@@ -29,41 +31,59 @@ const LapTextInput = ({ ref, text, errorMessage, onChangeText }) => {
     inputRef.current?.focus();
   };
 
+  // Some errors are fixed by typing a word, such as a heading.
+  const showLetterKeyboard = () => {
+    setInputMode('text');
+    inputRef.current?.focus();
+  };
+
   return (
-    <FieldFrame errorMessage={errorMessage} style={styles.field}>
-      <View style={styles.toolbar}>
-        <Text variant="control" style={styles.label}>
-          {LABEL}
-        </Text>
+    <>
+      <FieldFrame errorMessage={errorMessage} style={styles.field}>
+        <View style={styles.toolbar}>
+          <Text variant="control" style={styles.label}>
+            {LABEL}
+          </Text>
+          <Button
+            label="Min:sec"
+            accessibilityHint="Types the colon after the minutes"
+            variant="muted"
+            isPill
+            onPress={() => insertCharacter(':')}
+          />
+          <Button
+            label="Next lap"
+            icon={faArrowTurnDown}
+            variant="muted"
+            isPill
+            onPress={() => insertCharacter('\n')}
+          />
+        </View>
+        <TextInput
+          ref={inputRef}
+          aria-label={LABEL}
+          placeholder={'Type one lap per line:\n20.15\n1:02.48'}
+          inputMode={inputMode}
+          multiline
+          autoCorrect={false}
+          value={text}
+          hasError={Boolean(errorMessage)}
+          style={styles.input}
+          onChangeText={onChangeText}
+          onSelectionChange={handleSelectionChange}
+        />
+      </FieldFrame>
+      {errorMessage && inputMode === 'decimal' && (
         <Button
-          label="Min:sec"
-          accessibilityHint="Types the colon after the minutes"
+          label="Type with letters"
+          icon={faKeyboard}
           variant="muted"
           isPill
-          onPress={() => insertCharacter(':')}
+          style={styles.keyboardButton}
+          onPress={showLetterKeyboard}
         />
-        <Button
-          label="Next lap"
-          icon={faArrowTurnDown}
-          variant="muted"
-          isPill
-          onPress={() => insertCharacter('\n')}
-        />
-      </View>
-      <TextInput
-        ref={inputRef}
-        aria-label={LABEL}
-        placeholder={'Type one lap per line:\n20.15\n1:02.48'}
-        inputMode="decimal"
-        multiline
-        autoCorrect={false}
-        value={text}
-        hasError={Boolean(errorMessage)}
-        style={styles.input}
-        onChangeText={onChangeText}
-        onSelectionChange={handleSelectionChange}
-      />
-    </FieldFrame>
+      )}
+    </>
   );
 };
 
@@ -71,7 +91,8 @@ const styles = StyleSheet.create({
   field: { marginTop: -SPACING.sm },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   label: { flexGrow: 1 },
-  input: { height: 132 },
+  input: { height: 112 },
+  keyboardButton: { alignSelf: 'flex-start', marginTop: -SPACING.md },
 });
 
 export default LapTextInput;

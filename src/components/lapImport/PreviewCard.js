@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import PreviewLapGrid from './PreviewLapGrid';
@@ -7,13 +6,13 @@ import { analyzeLaps, computeResult } from '../../domain/lapAnalysis';
 import { buildLapRows, prependFirstCrossingRow } from '../../domain/lapRows';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import { formatConsistency, formatLapTime, formatResult } from '../../utils/lapTimes';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import RowGroup from '../cards/RowGroup';
-import Badge from '../ui/Badge';
 import Figure from '../ui/Figure';
+import Text from '../ui/Text';
 
 /** Shows the result and figures of the session as `plan` leaves it, and the laps that it adds. */
-const PreviewCard = ({ plan: { firstCrossing, laps, newLaps } }) => {
+const PreviewCard = ({ plan: { firstCrossing, laps, newLaps }, gridStartRow }) => {
   const styles = useThemedStyles(buildStyles);
   const { bestMs, averageMs, consistencyPercent } = analyzeLaps(laps);
   const lapRows = buildLapRows(firstCrossing, laps);
@@ -25,15 +24,14 @@ const PreviewCard = ({ plan: { firstCrossing, laps, newLaps } }) => {
   return (
     <RowGroup>
       <View style={styles.result}>
+        <Text variant="label" color="highlight">
+          {joinDetails('Preview', isAppending && `Adds ${formatCount(newLaps.length, 'lap')}`)}
+        </Text>
         <Figure
           label="Laps / time"
           value={formatResult(computeResult(firstCrossing, laps))}
           variant="figureLarge"
           isOnBrand
-        />
-        <Badge
-          label={isAppending ? `Adds ${formatCount(newLaps.length, 'lap')}` : 'Preview'}
-          style={styles.badge}
         />
       </View>
       <View style={styles.figures}>
@@ -50,16 +48,16 @@ const PreviewCard = ({ plan: { firstCrossing, laps, newLaps } }) => {
           style={styles.figure}
         />
       </View>
+      {gridStartRow}
       <PreviewLapGrid rows={rows} />
     </RowGroup>
   );
 };
 
 const buildStyles = ({ colors }) => ({
-  result: { padding: CARD_PADDING, paddingTop: SPACING.sm, backgroundColor: colors.brand },
-  badge: { position: 'absolute', right: CARD_PADDING, bottom: SPACING.sm },
+  result: { padding: CARD_PADDING, backgroundColor: colors.brand },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, padding: CARD_PADDING },
   figure: { minWidth: '33.3%' },
 });
 
-export default memo(PreviewCard);
+export default PreviewCard;

@@ -14,7 +14,7 @@ const PAGE_SIZE = 120;
 
 const getAppearance = ({ isFirstCrossing, isExcluded, isBest }) => {
   if (isFirstCrossing) return { note: 'grid', color: 'secondaryText' };
-  if (isExcluded) return { note: 'excluded', color: 'secondaryText' };
+  if (isExcluded) return { color: 'secondaryText' };
   return isBest ? { note: 'best', color: 'bestLap' } : {};
 };
 
@@ -26,7 +26,7 @@ const LapCell = ({ row }) => {
     <View
       accessible
       role="listitem"
-      aria-label={joinDetails(`${row.label}: ${time}`, note)}
+      aria-label={joinDetails(`${row.label}: ${time}`, note, row.isExcluded && 'excluded')}
       style={styles.cell}
     >
       <Text variant="caption" color="secondaryText">

@@ -30,18 +30,20 @@ const useLapSource = () => {
     setSource('attachment', attachment);
   };
 
-  const appendText = (text) => {
-    const typedText = getValues('text').trimEnd();
+  // Two sources are never mixed: a page's format would skip typed laps as part of its title.
+  const canEditText = (text) => text.length <= MAX_EDITABLE_LENGTH && !getValues('text').trim();
+
+  const editText = (text) => {
     setAttachment(null);
-    setSource('text', typedText ? `${typedText}\n${text}` : text);
+    setSource('text', text);
   };
 
   const readClipboard = async () => {
     const text = await clipboard.readText();
     checkImportSize(text.length);
     if (!text.trim()) throw new CodedError('empty_clipboard', 'clipboard contains no text');
-    if (text.length > MAX_EDITABLE_LENGTH) setAttachment({ name: 'Pasted text', text });
-    else appendText(text);
+    if (canEditText(text)) editText(text);
+    else setAttachment({ name: 'Pasted text', text });
   };
 
   const readFile = async ({ title, encoding }) => {
@@ -63,8 +65,8 @@ const useLapSource = () => {
     pasteText: () => reportFailure(readClipboard()),
     pickFile: (fileSource) => reportFailure(readFile(fileSource)),
     removeAttachment: () => setAttachment(null),
-    canEditAttachment: getValues('attachment')?.text.length <= MAX_EDITABLE_LENGTH,
-    editAttachment: () => appendText(getValues('attachment').text),
+    canEditText,
+    editText,
   };
 };
 

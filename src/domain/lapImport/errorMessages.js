@@ -21,6 +21,8 @@ const MESSAGE_BUILDERS = {
     `${value} can be read in more than one way. Put a space or a new line between laps.`,
   ambiguous_number: ({ value }) =>
     `${value} could be a lap number or a time. Write “Lap” before a lap number, or give a time its decimals.`,
+  attached_lap_number: ({ value }) =>
+    `${value} looks like a lap number joined to a time. Put a space after each lap number.`,
   several_times: ({ value }) =>
     `${value} is a second time for the same lap. Keep one time after each lap number.`,
   lap_number_gap: ({ lapNumber, previousLapNumber }) =>

@@ -2,7 +2,11 @@
 import { findLapColumnIndex, rejectCumulativeTimes } from './cumulativeTimes';
 import { isCumulativeHeading, isLapTimeHeading, normalizeHeading } from './headings';
 import { readPlainListLine } from './plainListLine';
-import { rejectStrayLapNumbers, resolveBareLapNumbers } from './plainListNumbers';
+import {
+  rejectAttachedLapNumbers,
+  rejectStrayLapNumbers,
+  resolveBareLapNumbers,
+} from './plainListNumbers';
 import { createLineError, isSummaryLabel } from './sourceText';
 import { containsTime } from './timeText';
 
@@ -83,6 +87,7 @@ const readBlockLaps = ({ title, rows: sourceRows }) => {
   rows.forEach(checkOneTimePerLapNumber);
   const laps = rows.flat();
   rejectStrayLapNumbers(laps);
+  rejectAttachedLapNumbers(laps);
   if (!isLapTimeTitle(title)) rejectCumulativeTimes(laps);
   return laps;
 };

@@ -33,11 +33,16 @@ const hasBareLapNumbers = (rows) => {
   if (!secondLap || !isBareInteger(firstLap)) return false;
   // No lap takes 0 or 1 seconds.
   if (Number(firstLap.value) <= 1) return true;
-  return (
-    rows.length > 1 &&
-    rows.every((row) => row.length > 1 && isBareInteger(row[0])) &&
-    rows.some((row) => !isIntegerText(row[1].value))
+  if (rows.length < 2 || !rows.every((row) => row.length > 1 && isBareInteger(row[0])))
+    return false;
+  if (rows.some((row) => !isIntegerText(row[1].value))) return true;
+
+  // "20 21" above "21 22" is two numbered laps, or four laps.
+  const isCounting = rows.every(
+    (row, index) => Number(row[0].value) === Number(firstLap.value) + index,
   );
+  if (isCounting) throw createLineError('ambiguous_number', firstLap);
+  return false;
 };
 
 export const resolveBareLapNumbers = (rows) =>
@@ -53,4 +58,12 @@ export const rejectStrayLapNumbers = (laps) => {
   const medianMs = quantileSorted(sort(laps.map((lap) => lap.ms)), 0.5);
   const strayLap = candidates.find((lap) => lap.ms < MIN_INTEGER_TIME_RATIO * medianMs);
   if (strayLap) throw createLineError('ambiguous_number', strayLap);
+};
+
+/** Throws for "1,20 2,21 3,22", which would be read as 1.20, 2.21 and 3.22 seconds. */
+export const rejectAttachedLapNumbers = (laps) => {
+  const isCounting = laps.every(
+    (lap, index) => Math.floor(lap.ms / 1000) === index + 1 && !isIntegerText(lap.value),
+  );
+  if (laps.length > 1 && isCounting) throw createLineError('attached_lap_number', laps[0]);
 };

@@ -1,7 +1,7 @@
 // A session that Rostrum shared as text: a title, the figures, then "Lap 2: 19.214 (best)".
 import { matchLine, readLap } from './sourceText';
 
-const LAP_LABEL = /^\s*(lap \d+|start):/i;
+const LAP_LABEL = /^\s*(lap \d|start:)/i;
 const LAP_LINE = /^(?:lap (\d+)|start): (\S+)(?: \((best|excluded|from the grid)\))?$/i;
 
 const readLapLine = (line) => {

@@ -121,6 +121,8 @@ test.each([
   ['20.15\n20150', 'lap_too_long', 2, '20150'],
   ['20,15,19,80', 'ambiguous_commas', 1, '20,15,19,80'],
   ['20.15\n2 19.8\n3 21.3', 'ambiguous_number', 2, '2'],
+  ['2 20\n3 21', 'ambiguous_number', 1, '2'],
+  ['1,20\n2,21', 'attached_lap_number', 1, '1,20'],
   ['1 20.15 22.4\n2 19.8 23.1', 'several_times', 1, '22.4'],
   ['1. 20.15\n3. 19.8', 'lap_number_gap', 2, '19.8'],
   ['Lap 1: 20.15\nLap 2:', 'missing_time', 2, 'Lap 2:'],
