@@ -111,6 +111,18 @@ test('a car and its history', async ({ account, openDevice }) => {
   await captureScreen(page, 'car-deleted-elsewhere');
 });
 
+test('a car during a running session', async ({ account, openDevice }) => {
+  const car = await insertGarage(account);
+  await account.insertRecord('timingSessions', {
+    carId: car.id,
+    state: 'running',
+    startedAt: getInstant(0),
+  });
+  const page = await openDevice(account);
+  await pressButton(page, /^Buggy 8/);
+  await captureScreen(page, 'car-running-session');
+});
+
 test('a log entry', async ({ account, openDevice }) => {
   await insertGarage(account);
   const page = await openDevice(account);

@@ -18,7 +18,7 @@ const PhotoCard = ({
   style,
   ...containerProps
 }) => {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
@@ -28,7 +28,11 @@ const PhotoCard = ({
       <LinearGradient
         colors={[colors.scrimClear, colors.scrimStrong]}
         locations={[0.5, 1]}
-        style={StyleSheet.absoluteFill}
+        // At night the gradient ends in nearly the screen's color, so the edge needs an outline.
+        style={[
+          StyleSheet.absoluteFill,
+          isDark && [styles.outline, { borderColor: colors.border }],
+        ]}
       />
       {!photoPath && <View style={[StyleSheet.absoluteFill, styles.artwork]}>{artwork}</View>}
       <View style={styles.topRow}>
@@ -49,6 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.photoCard,
     overflow: 'hidden',
   },
+  outline: { borderWidth: 1, borderRadius: RADIUS.photoCard },
   artwork: { alignItems: 'center', justifyContent: 'center' },
   topRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   topStart: { flex: 1, flexDirection: 'row', gap: 6 },

@@ -43,7 +43,7 @@ const SessionEntryRow = ({ entry: { record: session, title, date, venue } }) => 
     <SessionRow
       session={session}
       title={title}
-      detail={joinDetails(formatShortDate(date), venue)}
+      detail={joinDetails(formatShortDate(date), !session.eventId && venue)}
       onPress={() => openSession(session)}
     />
   );

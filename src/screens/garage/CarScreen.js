@@ -13,6 +13,7 @@ import MissingRecordScreen from '../../components/layout/MissingRecordScreen';
 import Screen from '../../components/layout/Screen';
 import SyncBanner from '../../components/overlays/SyncBanner';
 import ReminderRows from '../../components/reminders/ReminderRows';
+import RunningSessionBar from '../../components/timer/RunningSessionBar';
 import AddButton from '../../components/ui/AddButton';
 import ChipGroup from '../../components/ui/ChipGroup';
 import { LOG_CATEGORIES } from '../../constants/garage';
@@ -56,6 +57,7 @@ const CarScreen = ({ route }) => {
             onChange={setCategory}
           />
         </CarHero>
+        <RunningSessionBar />
         <SyncBanner />
       </View>
       {category === null && <ReminderRows carId={carId} />}
@@ -63,7 +65,11 @@ const CarScreen = ({ route }) => {
   );
 
   return (
-    <Screen header={<CarToolbar car={car} scrollOffset={scrollOffset} />} hasSyncBanner={false}>
+    <Screen
+      header={<CarToolbar car={car} scrollOffset={scrollOffset} />}
+      hasSyncBanner={false}
+      hasRunningSessionBar={false}
+    >
       <GroupedList
         sections={sections}
         header={listHeader}

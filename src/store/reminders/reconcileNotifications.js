@@ -34,11 +34,11 @@ const presentRunTimeReminders =
     const newItems = openItems.filter((item) => isDue(item) && !wasNotified(item));
     if (newItems.length === 0 && retainedItems.length === previousIds.length) return;
 
-    const notifiedReminderIds = [...retainedItems, ...newItems].map(({ id }) => id);
-    dispatch(deviceValuesChanged({ notifiedReminderIds }));
     await Promise.all(
       newItems.map((item) => notifications.scheduleNotification(buildNotification(item))),
     );
+    const notifiedReminderIds = [...retainedItems, ...newItems].map(({ id }) => id);
+    dispatch(deviceValuesChanged({ notifiedReminderIds }));
   };
 
 /** Makes the device's notifications match the reminders. Calls must not overlap. */
