@@ -74,6 +74,9 @@ test('members', async ({ account, member, club, createAccount, openClub }) => {
   await captureAfterPress(page, 'Switch club', 'club-switch');
   await chooseOption(page, /Winter Carpet/);
   await captureScreen(page, 'club-members-as-member');
+  await setOffline(page, false);
+  await pressButton(page, 'More');
+  await captureAfterPress(page, 'Leave club', 'club-leave');
 });
 
 test('calendar', async ({ account, member, club, openClub }) => {
@@ -121,6 +124,7 @@ test('finances', async ({ account, club, openClub }) => {
     amount: '1250000.00',
     note: LONG_TITLE,
   });
+  await page.getByText(LONG_TITLE).waitFor();
   await captureAfterPress(page, 'Cancel', 'club-finances-large');
   await captureAfterPress(page, 'All categories', 'club-finances-filter');
   await chooseOption(page, 'Prizes');
@@ -174,6 +178,7 @@ test('tasks', async ({ account, member, club, openClub }) => {
     });
   }
   await chooseOption(page, 'All');
+  await page.getByText('Renew the insurance').waitFor();
   await captureScreen(page, 'club-tasks');
   await captureAfterPress(page, /^Repair the timing loop/, 'club-task');
   await captureAfterPress(page, 'Edit task', 'club-task-form');

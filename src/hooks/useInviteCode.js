@@ -3,7 +3,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { fetchInviteCode, regenerateInviteCode } from '../store/club/clubThunks';
 import { selectSyncState } from '../store/sync/syncSlice';
-import { getErrorMessage } from '../utils/errors';
 
 /**
  * Loads a club's invite code, which is served to admins only and never stored on the device.
@@ -19,7 +18,7 @@ const useInviteCode = (clubId, memberCount) => {
     let isCurrent = true;
     dispatch(fetchInviteCode(clubId)).then(
       (inviteCode) => isCurrent && setResult({ inviteCode }),
-      (error) => isCurrent && setResult({ errorMessage: getErrorMessage(error.code) }),
+      () => isCurrent && setResult({ hasLoadFailed: true }),
     );
     return () => {
       isCurrent = false;

@@ -58,6 +58,9 @@ const HomeTabs = () => {
         tabBarBadgeStyle: {
           fontFamily: FONT_FAMILIES.bold,
           fontSize: 11,
+          lineHeight: 15,
+          borderWidth: 1.5,
+          borderColor: colors.brand,
           color: colors.onHighlight,
           backgroundColor: colors.highlight,
         },

@@ -48,7 +48,7 @@ const ChatSection = ({ club, roster }) => {
           <EmptyView
             icon={faComments}
             title="No messages yet"
-            message="Everyone in the club reads this chat. Say hello."
+            message="Say hello to everyone in the club."
           />
         </ScreenScrollView>
       )}

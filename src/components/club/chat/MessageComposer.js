@@ -114,6 +114,8 @@ const buildStyles = ({ colors }) => ({
     fontSize: 16,
     color: colors.text,
     backgroundColor: colors.muted,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   // Returns the input to one line as soon as a long message is sent.
   emptyInput: { height: MIN_TOUCH_SIZE, paddingBottom: 0, textAlignVertical: 'top' },

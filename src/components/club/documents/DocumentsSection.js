@@ -55,7 +55,7 @@ const DocumentsSection = ({ club, roster }) => {
           <EmptyView
             icon={faFileLines}
             title="No documents yet"
-            message="Admins share rules, results and track plans here: PDF, JPEG or PNG, up to 20 MB."
+            message="Admins share rules, results and track plans, as PDFs or images up to 20&nbsp;MB."
             action={
               roster.isAdmin && {
                 label: 'Add your first document',

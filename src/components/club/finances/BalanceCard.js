@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../constants/layout';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -12,11 +12,17 @@ import Figure from '../../ui/Figure';
 import Notice from '../../ui/Notice';
 import Text from '../../ui/Text';
 
+// Widths in points: of one character of the large figure, and of the button, gutters and padding.
+const LARGE_CHARACTER_WIDTH = 20;
+const RESERVED_WIDTH = 168;
+
 /** `balance` is that of the whole ledger. The totals and the export cover `filteredRows`. */
 const BalanceCard = ({ club: { currency }, roster, balance, filteredRows, year }) => {
   const { sharing } = useServices();
+  const { width, fontScale } = useWindowDimensions();
   const { income, expenses } = sumLedgerRows(filteredRows);
   const balanceText = formatMoney(balance, currency);
+  const largeWidth = balanceText.length * LARGE_CHARACTER_WIDTH * fontScale;
   const labelSuffix = year ? ` ${year}` : '';
 
   const { runAction: exportCsv, errorMessage } = useAsyncAction(() =>
@@ -35,7 +41,7 @@ const BalanceCard = ({ club: { currency }, roster, balance, filteredRows, year }
             Balance
           </Text>
           <Text
-            variant="figureLarge"
+            variant={largeWidth <= width - RESERVED_WIDTH ? 'figureLarge' : 'title'}
             color={balance < 0 ? 'danger' : 'text'}
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -19,7 +19,7 @@ import Text from '../../ui/Text';
 const InviteCodeCard = ({ club, memberCount }) => {
   const styles = useThemedStyles(buildStyles);
   const { sharing } = useServices();
-  const { inviteCode, errorMessage, retryLoad, refreshCode, regenerateCode } = useInviteCode(
+  const { inviteCode, hasLoadFailed, retryLoad, refreshCode, regenerateCode } = useInviteCode(
     club.id,
     memberCount,
   );
@@ -33,10 +33,10 @@ const InviteCodeCard = ({ club, memberCount }) => {
     );
   });
 
-  if (errorMessage) {
+  if (hasLoadFailed) {
     return (
-      <Notice action={{ label: 'Retry', onPress: retryLoad }}>
-        {`The invite code didn't load. ${errorMessage}`}
+      <Notice tone="info" action={{ label: 'Retry', onPress: retryLoad }}>
+        The invite code needs a connection.
       </Notice>
     );
   }
