@@ -39,10 +39,10 @@ export const formatDaysToGo = ({ startDate }, today) => {
   return dayCount === 1 ? 'Tomorrow' : `In ${formatCount(dayCount, 'day')}`;
 };
 
-/** Formats the venue and dates as "Valley Raceway · May 8 – May 9". */
-export const formatVenueAndDates = ({ venue, startDate, endDate }) => {
+/** Formats the dates and venue as "May 8 – May 9 · Valley Raceway". */
+export const formatDatesAndVenue = ({ venue, startDate, endDate }) => {
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-  return joinDetails(venue, dates.map(formatShortDate).join(' – '));
+  return joinDetails(dates.map(formatShortDate).join(' – '), venue);
 };
 
 // Results compare only between runs of one length, and an event's qualifiers share theirs.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import EventStateBadge from './EventStateBadge';
 import FlagCard from './FlagCard';
 import useEventSummary from './useEventSummary';
-import { formatVenueAndDates } from '../../domain/raceEvents';
+import { formatDatesAndVenue } from '../../domain/raceEvents';
 import { joinDetails } from '../../utils/text';
 import ChecklistProgress from '../checklists/ChecklistProgress';
 import Text from '../ui/Text';
@@ -33,7 +33,7 @@ const RaceEventCard = ({ event, state, today, onPress }) => {
         {event.name}
       </Text>
       <Text variant="captionStrong" color="onBrand" numberOfLines={3}>
-        {formatVenueAndDates(event)}
+        {formatDatesAndVenue(event)}
       </Text>
     </FlagCard>
   );

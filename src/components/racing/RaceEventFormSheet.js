@@ -5,9 +5,8 @@ import VenueField from './VenueField';
 import RECORD_FIELDS from '../../constants/recordFields.json';
 import { shiftEndDate } from '../../domain/raceEvents';
 import { useRecords } from '../../hooks/useRecords';
-import { formatShortDate, getToday } from '../../utils/dates';
+import { getToday } from '../../utils/dates';
 import DateField from '../forms/DateField';
-import FieldRow from '../forms/FieldRow';
 import TextField from '../forms/TextField';
 import RecordFormSheet from '../modals/RecordFormSheet';
 
@@ -24,20 +23,20 @@ const EventDateFields = () => {
     });
 
   return (
-    <FieldRow>
+    <>
       <DateField
         name="startDate"
         label="First day"
-        formatDate={formatShortDate}
+
         onChange={handleStartDateChange}
       />
       <DateField
         name="endDate"
         label="Last day"
-        formatDate={formatShortDate}
+
         validate={validateEndDate}
       />
-    </FieldRow>
+    </>
   );
 };
 

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import EventStateBadge from './EventStateBadge';
-import { formatVenueAndDates, getEventState } from '../../domain/raceEvents';
+import { formatDatesAndVenue, getEventState } from '../../domain/raceEvents';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import { deleteRecord, updateRecord } from '../../store/records/recordThunks';
 import { toDateString } from '../../utils/dates';
@@ -63,7 +63,7 @@ const RaceEventHeader = ({ event, sessionCount, onEdit }) => {
     <>
       <Header
         title={event.name}
-        subtitle={formatVenueAndDates(event)}
+        subtitle={formatDatesAndVenue(event)}
         actions={
           <>
             <EventStateBadge event={event} state={state} today={today} isOnBrand />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import EventStateBadge from './EventStateBadge';
 import useEventSummary from './useEventSummary';
 import { CARD_PADDING, RADIUS, SPACING } from '../../constants/layout';
-import { formatVenueAndDates } from '../../domain/raceEvents';
+import { formatDatesAndVenue } from '../../domain/raceEvents';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import { createDateFormatter } from '../../utils/dates';
 import ChecklistProgress from '../checklists/ChecklistProgress';
@@ -37,7 +37,7 @@ const RaceEventRow = ({ event, state, today, onPress }) => {
           {positionText && <Badge label={positionText} tone="warning" />}
         </View>
         <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {formatVenueAndDates(event)}
+          {formatDatesAndVenue(event)}
         </Text>
         {isPlanned && checklistProgress && <ChecklistProgress progress={checklistProgress} />}
         {resultText && (

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import MuteButton from './MuteButton';
 import TimerButton from './TimerButton';
-import TimerLayout from './TimerLayout';
+import TimerLayout, { LAP_BUTTON_HEIGHT } from './TimerLayout';
 import TimerOptionFields from './TimerOptionFields';
 import TypeLapsButton from './TypeLapsButton';
 import useTimerClock from './useTimerClock';
@@ -46,8 +46,8 @@ const ReadyTimer = ({ event, onLapsTyped }) => {
         <Form form={form}>
           <TimerOptionFields />
         </Form>
+        <TypeLapsButton label="Enter laps by hand" event={event} onSaved={onLapsTyped} />
       </ScrollView>
-      <TypeLapsButton label="Enter laps by hand" event={event} onSaved={onLapsTyped} />
       <TimerButton
         label="Start"
         message={START_MESSAGES[startType]}
@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  startButton: { flexGrow: 1 },
+  // Start lies within the lap button's area, so the thumb can stay where it is.
+  startButton: { flexGrow: 1, maxHeight: LAP_BUTTON_HEIGHT, marginTop: 'auto' },
 });
 
 export default ReadyTimer;

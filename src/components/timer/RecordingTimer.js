@@ -5,7 +5,6 @@ import MuteButton from './MuteButton';
 import RunDisplay from './RunDisplay';
 import StopButton from './StopButton';
 import TypeLapsButton from './TypeLapsButton';
-import { useServices } from '../../contexts/ServicesContext';
 import { evaluateUndo, getLapStartMs } from '../../domain/timer/timerRules';
 import { useIsTableLoaded } from '../../hooks/useRecords';
 import { finishRun, restoreLapStart, undoLastTap } from '../../store/timer/timerThunks';
@@ -14,13 +13,9 @@ import { finishRun, restoreLapStart, undoLastTap } from '../../store/timer/timer
 const RecordingTimer = ({ run }) => {
   const { session } = run;
   const dispatch = useDispatch();
-  const { haptics } = useServices();
   const areLapsLoaded = useIsTableLoaded('laps');
 
-  const handleUndo = () => {
-    dispatch(undoLastTap(session.id));
-    haptics.playSelection();
-  };
+  const handleUndo = () => dispatch(undoLastTap(session.id));
 
   return (
     <RunDisplay

@@ -5,7 +5,7 @@ import LapClock from './LapClock';
 import RecentLaps from './RecentLaps';
 import RunFigures from './RunFigures';
 import SessionClock from './SessionClock';
-import TimerLayout from './TimerLayout';
+import TimerLayout, { LAP_BUTTON_HEIGHT } from './TimerLayout';
 import { computeResult } from '../../domain/lapAnalysis';
 import { formatClockTime } from '../../domain/timer/timerFigures';
 import { getLapStartMs, isAwaitingFirstCrossing } from '../../domain/timer/timerRules';
@@ -52,7 +52,7 @@ const RunDisplay = ({ run, headerActions, lapAction, onUndo, children }) => {
             />
           )}
         </View>
-        <RunFigures run={run} />
+        <RunFigures run={run} isCompact={isCompact} />
         {areLapsLoaded && <RecentLaps run={run} rowCount={isCompact ? 1 : 2} onUndo={onUndo} />}
       </View>
       <View style={styles.lowerPart}>{children}</View>
@@ -63,7 +63,7 @@ const RunDisplay = ({ run, headerActions, lapAction, onUndo, children }) => {
 const styles = StyleSheet.create({
   upperPart: { flex: 1 },
   clock: { flex: 1, justifyContent: 'center' },
-  lowerPart: { height: '48%' },
+  lowerPart: { height: LAP_BUTTON_HEIGHT },
 });
 
 export default RunDisplay;

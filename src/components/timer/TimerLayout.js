@@ -9,6 +9,8 @@ import useBottomInset from '../../hooks/useBottomInset';
 import Header from '../layout/Header';
 import Screen from '../layout/Screen';
 
+export const LAP_BUTTON_HEIGHT = '48%';
+
 const useKeepAwakeWhileFocused = () => {
   const { keepAwake } = useServices();
   const tag = useId();

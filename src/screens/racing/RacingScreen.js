@@ -56,7 +56,7 @@ const RacingScreen = ({ navigation }) => {
           icon={faStopwatch}
           variant="solidOnBrand"
           style={styles.shortcut}
-          onPress={() => navigation.navigate('Timer', {})}
+          onPress={() => navigation.navigate('Timer')}
         />
         <Button
           label="Add laps"

@@ -37,7 +37,7 @@ const SessionTimer = ({ sessionId, onOpenAnalysis }) => {
  * Shows the session `sessionId`. Without one it shows the session that this device is timing, or
  * else offers to start one, in the event `eventId` if that is given.
  */
-const TimerScreen = ({ navigation, route: { params } }) => {
+const TimerScreen = ({ navigation, route: { params = {} } }) => {
   const event = useRecord('raceEvents', params.eventId);
   const recordingSessionId = useSelector((state) => selectRecordingSession(state)?.id);
   const sessionId = params.sessionId ?? recordingSessionId;

@@ -134,11 +134,17 @@ export const recordTap =
     return outcome;
   };
 
-export const undoLastTap = (sessionId) => (dispatch, getState) => {
-  const run = selectRun(getState(), sessionId);
-  const change = evaluateUndo(run);
-  if (change) dispatch(saveRunChange(run.session, change));
-};
+/** It is announced, because a thumb that aims for the lap button can hit Undo unnoticed. */
+export const undoLastTap =
+  (sessionId) =>
+  (dispatch, getState, { haptics }) => {
+    const run = selectRun(getState(), sessionId);
+    const change = evaluateUndo(run);
+    if (!change) return;
+    dispatch(saveRunChange(run.session, change));
+    haptics.playSelection();
+    dispatch(announceText('Last tap removed'));
+  };
 
 /** Moves the session's start so that laps added by hand leave the running lap as it was. */
 export const restoreLapStart = (sessionId, lapStartMs) => (dispatch, getState) => {
