@@ -1,5 +1,5 @@
 // A "date" is a YYYY-MM-DD string in the device's calendar. An "instant" is an ISO 8601 string.
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns a function that formats a date or an instant in the device's locale. */
@@ -16,7 +16,7 @@ export const createDateFormatter = (options) => {
 };
 
 /** Converts a Date, a timestamp or an instant to the local date. */
-export const toDateString = (value) => lightFormat(new Date(value), 'yyyy-MM-dd');
+export const toDateString = (value) => formatISO(new Date(value), { representation: 'date' });
 
 export const getToday = () => toDateString(Date.now());
 

@@ -1,5 +1,5 @@
 import { pairs, sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTimerClock } from '../../../src/domain/timer/timerClock';
 import { evaluateTap } from '../../../src/domain/timer/timerRules';
