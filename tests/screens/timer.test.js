@@ -83,7 +83,7 @@ describe('a lap', () => {
 
     await tapLapAfter(3000);
 
-    expect(screen.getByLabelText('To previous best: −0.163')).toBeOnTheScreen();
+    expect(screen.getByLabelText('New best: −0.163')).toBeOnTheScreen();
   });
 
   test('is removed by Undo', async () => {

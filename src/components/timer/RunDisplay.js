@@ -52,7 +52,7 @@ const RunDisplay = ({ run, headerActions, lapAction, onUndo, children }) => {
             />
           )}
         </View>
-        <RunFigures run={run} isCompact={isCompact} />
+        <RunFigures run={run} />
         {areLapsLoaded && <RecentLaps run={run} rowCount={isCompact ? 1 : 2} onUndo={onUndo} />}
       </View>
       <View style={styles.lowerPart}>{children}</View>

@@ -6,10 +6,10 @@ import { compareLastLap } from '../../domain/timer/timerFigures';
 import { formatLapGap, formatLapTime, formatResult, MISSING_FIGURE } from '../../utils/lapTimes';
 import Figure from '../ui/Figure';
 
-const getGapFigure = ({ gapMs, isNewBest }, isCompact) => {
+const getGapFigure = ({ gapMs, isNewBest }) => {
   if (gapMs === null) return { label: 'To best', value: MISSING_FIGURE };
   return {
-    label: isNewBest && !isCompact ? 'To previous best' : 'To best',
+    label: isNewBest ? 'New best' : 'To best',
     value: formatLapGap(gapMs),
     color: isNewBest ? 'faster' : 'slower',
   };
@@ -25,7 +25,7 @@ const getPaceFigure = ({ session, laps }) => {
   return { label: 'Pace', value: formatResult(pace, 1) };
 };
 
-const RunFigures = ({ run, isCompact }) => {
+const RunFigures = ({ run }) => {
   const comparison = compareLastLap(run.laps);
   const layoutProps = { align: 'center', style: styles.figure };
 
@@ -37,7 +37,7 @@ const RunFigures = ({ run, isCompact }) => {
         color={comparison.isNewBest ? 'bestLap' : 'text'}
         {...layoutProps}
       />
-      <Figure {...getGapFigure(comparison, isCompact)} {...layoutProps} />
+      <Figure {...getGapFigure(comparison)} {...layoutProps} />
       <Figure {...getPaceFigure(run)} {...layoutProps} />
     </View>
   );
