@@ -1,6 +1,8 @@
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 const blobStore = createStore('rostrum-files', 'blobs');
+// On a phone, a file keeps its URI.
+const objectUrlsByName = new Map();
 
 const listNames = async (directoryName) =>
   (await keys(blobStore)).filter((name) => name.startsWith(`${directoryName}/`));
@@ -9,7 +11,9 @@ const fileStore = {
   listNames,
   getUri: async (name) => {
     const blob = await get(name, blobStore);
-    return blob ? URL.createObjectURL(blob) : null;
+    if (!blob) return null;
+    if (!objectUrlsByName.has(name)) objectUrlsByName.set(name, URL.createObjectURL(blob));
+    return objectUrlsByName.get(name);
   },
   getUploadPart: (name) => get(name, blobStore),
   importFile: async (sourceUri, name) =>
