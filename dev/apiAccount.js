@@ -40,10 +40,10 @@ const createAccountClient = (api) => {
       pushChanges([{ table, op: 'update', payload: { id, clubId, ...fields } }]),
     deleteRecord: (table, { id, clubId }) =>
       pushChanges([{ table, op: 'delete', payload: { id, clubId } }]),
-    pullRecords: async (table) => {
+    pullRecords: async (table, cursor) => {
       const pages = [];
       do {
-        const params = { since: pages.at(-1)?.cursor };
+        const params = { since: pages.at(-1)?.cursor ?? cursor };
         pages.push(await api.sendRequest({ url: '/sync/pull', params }));
       } while (pages.at(-1).hasMore);
       return pages.flatMap(({ records }) => records[table]);

@@ -1,5 +1,6 @@
 """The API process: `uvicorn --factory rostrum.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,9 +19,14 @@ from rostrum.files.schemas import MAX_UPLOAD_BYTES
 from rostrum.live.broker import EventBroker
 from rostrum.sync.schemas import MAX_PUSH_BYTES
 
+# A full push allocates about 10,000 containers. At the default of 700, the garbage collector
+# takes a tenth of its time.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app.state.engine = create_database_engine(app.state.settings.database_url)
     app.state.broker = EventBroker(app.state.engine.url)
     async with app.state.broker.run_listener():

@@ -374,7 +374,6 @@ def upgrade() -> None:
         sa.Column("index", sa.Integer(), nullable=False),
         sa.Column("ms", sa.Integer(), nullable=False),
         sa.Column("excluded", sa.Boolean(), nullable=True),
-        sa.ForeignKeyConstraint(["session_id"], ["timing_sessions.id"]),
     )
     op.create_index(None, "laps", ["session_id"])
     op.execute("INSERT INTO data_epoch (id) VALUES (gen_random_uuid())")

@@ -10,7 +10,7 @@ from tempfile import TemporaryFile
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import Text, cast, false, func, or_, select
+from sqlalchemy import false, or_, select
 from sqlalchemy.orm import Session
 
 from rostrum.account.user_references import list_user_columns
@@ -18,7 +18,7 @@ from rostrum.account.zip_stream import ZipEntry, stream_zip
 from rostrum.files.service import FILE_PATH_PREFIX, get_content_path
 from rostrum.models.files import StoredFile
 from rostrum.sync.declarations import SyncedTable
-from rostrum.sync.record_json import build_record_columns
+from rostrum.sync.record_json import build_record_json
 from rostrum.sync.scopes import get_readable_scope_ids
 from rostrum.sync.tables import SYNCED_TABLES
 
@@ -31,12 +31,11 @@ logger = logging.getLogger(__name__)
 def iterate_record_json(
     session: Session, table: SyncedTable, *, user_id: UUID, scope_ids: Sequence[str]
 ) -> Iterator[str]:
-    rows = select(*build_record_columns(table)).where(table.model.scope_id.in_(scope_ids))
+    query = select(build_record_json(table)).where(table.model.scope_id.in_(scope_ids))
     if table.scope_kind != "user":
         conditions = [column == user_id for column in list_user_columns(table.sql_table)]
-        rows = rows.where(or_(false(), *conditions))
-    ordered_rows = rows.order_by(table.model.created_at, table.model.version).subquery()
-    query = select(cast(func.row_to_json(ordered_rows.table_valued()), Text))
+        query = query.where(or_(false(), *conditions))
+    query = query.order_by(table.model.created_at, table.model.version)
     return session.scalars(query.execution_options(yield_per=ROWS_PER_FETCH))
 
 

@@ -2,8 +2,8 @@
 
 from uuid import UUID, uuid4
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from rostrum.auth.credentials import verify_credential
@@ -38,7 +38,7 @@ def register_user(
     batch.write_row(USERS, {**vars(user), "scope_id": scope_id})
     try:
         batch.flush()
-    except IntegrityError as error:
+    except UniqueViolation as error:
         raise ConflictError("email_taken", "email is already registered") from error
     session.add(Credential(user_id=user_id, password_hash=password_hash))
     return user

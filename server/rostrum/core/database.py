@@ -1,22 +1,20 @@
 """Engine construction and query helpers."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
-    JSON,
+    ARRAY,
     ColumnElement,
     Engine,
     Uuid,
     any_,
+    bindparam,
     cast,
     create_engine,
-    func,
-    literal,
     make_url,
-    select,
 )
 
 
@@ -31,8 +29,12 @@ def create_database_engine(database_url: str) -> Engine:
     )
 
 
-def match_any_id(column: ColumnElement[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like `column.in_(ids)`, with one JSON parameter: the driver is slow to encode a list."""
-    ids_json = cast(literal(to_json(list(ids)).decode()), JSON)
-    id_values = select(cast(func.json_array_elements_text(ids_json), Uuid))
-    return column == any_(func.array(id_values.scalar_subquery()))
+def match_any_id(column: ColumnElement[Any]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, for a statement that is executed with `bind_ids(ids)`."""
+    return column == any_(cast(bindparam("ids"), ARRAY(Uuid)))
+
+
+def bind_ids(ids: Collection[UUID]) -> dict[str, str]:
+    """Format `ids` as one array literal, because the driver is slow to encode a list."""
+    quoted_ids = to_json(ids).decode().strip("[]")
+    return {"ids": "{" + quoted_ids + "}"}

@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -37,8 +38,9 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(status, code, error.detail)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
-        cause = type(error.orig).__name__
+    @app.exception_handler(psycopg.OperationalError)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        cause = type(error.__cause__ or error).__name__
         return build_error_response(503, "database_unavailable", f"database error: {cause}")
 
     @app.exception_handler(PoolTimeoutError)

@@ -64,7 +64,9 @@ class TimingSession(SyncedModel):
 class Lap(SyncedModel):
     __tablename__ = "laps"
 
-    session_id: Mapped[UUID] = mapped_column(ForeignKey("timing_sessions.id"), index=True)
+    # No foreign key: its check would take a third of a bulk insert's time. A push checks the
+    # reference, and `RecordBatch` deletes a session's laps, both under the scope's lock.
+    session_id: Mapped[UUID] = mapped_column(index=True)
     index: Mapped[int]
     ms: Mapped[int]
     excluded: Mapped[bool | None]

@@ -2,21 +2,37 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import Executable, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
-from rostrum.core.bulk_upsert import upsert_rows
+from rostrum.core.bulk_writes import insert_rows, update_rows
 from rostrum.core.clock import get_current_time
-from rostrum.core.database import match_any_id
+from rostrum.core.database import bind_ids, match_any_id
 from rostrum.live.events import publish_record_changes
 from rostrum.models.base import Model
 from rostrum.models.sync import Scope, Tombstone
 from rostrum.sync.declarations import Row, SyncedTable
 from rostrum.sync.scopes import get_reader_ids
 from rostrum.sync.tables import INCOMING_REFERENCES, SYNCED_TABLES
+
+LOCK_SCOPES_QUERY = (
+    select(Scope.id, Scope.version)
+    .where(Scope.id.in_(bindparam("scope_ids")))
+    .order_by(Scope.id)
+    .with_for_update()
+)
+TOMBSTONES_QUERY = select(Tombstone.scope_id, Tombstone.table_name, Tombstone.record_id).where(
+    match_any_id(Tombstone.record_id.expression)
+)
+
+
+@cache
+def build_rows_query(table: SyncedTable) -> Executable:
+    return select(table.sql_table).where(match_any_id(table.sql_table.c.id))
 
 
 class RecordBatch:
@@ -28,13 +44,15 @@ class RecordBatch:
 
     def __init__(self, session: Session, scope_ids: Iterable[str]) -> None:
         self.session = session
-        query = select(Scope.id, Scope.version).where(Scope.id.in_(list(scope_ids)))
-        locked_scopes = session.execute(query.order_by(Scope.id).with_for_update())
+        locked_scopes = session.execute(LOCK_SCOPES_QUERY, {"scope_ids": list(scope_ids)})
         self._versions: dict[str, int] = {scope.id: scope.version for scope in locked_scopes}
         self.current_time = get_current_time()
         # None marks an id that is known not to exist.
         self._rows: defaultdict[SyncedTable, dict[UUID, Row | None]] = defaultdict(dict)
-        self._changed_rows: defaultdict[SyncedTable, dict[UUID, Row | None]] = defaultdict(dict)
+        self._stored_ids: defaultdict[SyncedTable, set[UUID]] = defaultdict(set)
+        self._inserted_rows: defaultdict[SyncedTable, dict[UUID, Row]] = defaultdict(dict)
+        self._updated_rows: defaultdict[SyncedTable, dict[UUID, Row]] = defaultdict(dict)
+        self._deleted_ids: defaultdict[SyncedTable, set[UUID]] = defaultdict(set)
         self._tombstone_keys: set[tuple[str, str, UUID]] = set()
         self._new_tombstones: list[Row] = []
         self._changed_scope_ids: set[str] = set()
@@ -47,15 +65,12 @@ class RecordBatch:
         missing_ids = set(record_ids).difference(self._rows[table])
         if not missing_ids:
             return
-        stored_rows = self._select_rows(table, match_any_id(table.sql_table.c.id, missing_ids))
-        self._rows[table].update(dict.fromkeys(missing_ids))
-        self._rows[table].update((row["id"], row) for row in stored_rows)
-        tombstones = select(Tombstone.scope_id, Tombstone.table_name, Tombstone.record_id).where(
-            match_any_id(Tombstone.record_id.expression, missing_ids)
-        )
+        parameters = bind_ids(missing_ids)
+        self._load_query_rows(table, build_rows_query(table), parameters)
+        self._rows[table].update(dict.fromkeys(missing_ids - self._stored_ids[table]))
         self._tombstone_keys.update(
             (row.scope_id, row.table_name, row.record_id)
-            for row in self.session.execute(tombstones)
+            for row in self.session.execute(TOMBSTONES_QUERY, parameters)
         )
 
     def get_row(self, table: SyncedTable, record_id: UUID) -> Row | None:
@@ -69,9 +84,7 @@ class RecordBatch:
         return (scope_id, table.name, record_id) in self._tombstone_keys
 
     def find_rows(self, table: SyncedTable, **column_values: Any) -> list[Row]:
-        conditions = [table.sql_table.c[name] == value for name, value in column_values.items()]
-        for stored_row in self._select_rows(table, *conditions):
-            self._rows[table].setdefault(stored_row["id"], stored_row)
+        self._load_query_rows(table, select(table.sql_table).filter_by(**column_values))
         return [
             row
             for row in self._rows[table].values()
@@ -79,13 +92,16 @@ class RecordBatch:
         ]
 
     def write_row(self, table: SyncedTable, row: Row) -> None:
-        """Insert or replace `row`, whose `scope_id` must be locked by this batch."""
+        """Replace a row that this batch has read, or insert a new one, in a locked scope."""
         versioned_row = {**row, "version": self._increment_version(row["scope_id"])}
-        self._rows[table][row["id"]] = self._changed_rows[table][row["id"]] = versioned_row
+        is_stored = row["id"] in self._stored_ids[table]
+        changed_rows = self._updated_rows if is_stored else self._inserted_rows
+        self._rows[table][row["id"]] = changed_rows[table][row["id"]] = versioned_row
 
     def delete_row(self, table: SyncedTable, row: Row) -> None:
         """Delete `row` and its children, and set other references to it to NULL."""
-        self._rows[table][row["id"]] = self._changed_rows[table][row["id"]] = None
+        self._rows[table][row["id"]] = None
+        self._deleted_ids[table].add(row["id"])
         self.write_tombstone(table, row)
         for referring_table, reference in INCOMING_REFERENCES[table]:
             for referring_row in self.find_rows(referring_table, **{reference.column: row["id"]}):
@@ -109,14 +125,16 @@ class RecordBatch:
     def flush(self) -> None:
         """Write the changes and notify the scopes' readers. The caller commits."""
         for table in SYNCED_TABLES:
-            rows = [row for row in self._changed_rows[table].values() if row is not None]
-            upsert_rows(self.session, table.sql_table, rows)
+            inserted_rows = self._inserted_rows.pop(table, {})
+            updated_rows = self._updated_rows.pop(table, {})
+            insert_rows(self.session, table.sql_table, list(inserted_rows.values()))
+            update_rows(self.session, table.sql_table, list(updated_rows.values()))
+            self._stored_ids[table].update(inserted_rows)
         for table in reversed(SYNCED_TABLES):
-            deleted_ids = [key for key, row in self._changed_rows[table].items() if row is None]
-            if deleted_ids:
-                is_deleted = match_any_id(table.sql_table.c.id, deleted_ids)
-                self.session.execute(delete(table.sql_table).where(is_deleted))
-        upsert_rows(self.session, Model.metadata.tables["tombstones"], self._new_tombstones)
+            if deleted_ids := self._deleted_ids.pop(table, None):
+                statement = delete(table.sql_table).where(match_any_id(table.sql_table.c.id))
+                self.session.execute(statement, bind_ids(deleted_ids))
+        insert_rows(self.session, Model.metadata.tables["tombstones"], self._new_tombstones)
 
         reader_ids: set[UUID] = set()
         for scope_id in self._changed_scope_ids:
@@ -125,13 +143,15 @@ class RecordBatch:
             reader_ids.update(get_reader_ids(self.session, scope_id=scope_id))
         publish_record_changes(self.session, user_ids=reader_ids)
 
-        self._changed_rows.clear()
         self._new_tombstones.clear()
         self._changed_scope_ids.clear()
 
-    def _select_rows(self, table: SyncedTable, *conditions: ColumnElement[bool]) -> list[Row]:
-        result = self.session.execute(select(table.sql_table).where(*conditions))
-        return [dict(row) for row in result.mappings()]
+    def _load_query_rows(
+        self, table: SyncedTable, query: Executable, parameters: dict[str, str] | None = None
+    ) -> None:
+        for row in self.session.execute(query, parameters).mappings():
+            self._rows[table].setdefault(row["id"], dict(row))
+            self._stored_ids[table].add(row["id"])
 
     def _increment_version(self, scope_id: str) -> int:
         self._changed_scope_ids.add(scope_id)

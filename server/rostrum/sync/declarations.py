@@ -17,7 +17,7 @@ from rostrum.sync.write_rules import WriteRule, allow_readers
 Row = dict[str, Any]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Reference:
     """A column that holds the id of a record in the same scope."""
 

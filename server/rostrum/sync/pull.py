@@ -5,19 +5,18 @@ objects for the rows would take several times as long.
 """
 
 from collections import defaultdict
-from collections.abc import Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, Text, bindparam, cast, func, select
+from sqlalchemy import ColumnElement, Executable, Table, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from rostrum.core.clock import get_current_time
-from rostrum.models.base import SyncedModel
-from rostrum.models.sync import Scope, Tombstone
+from rostrum.models.base import Model
+from rostrum.models.sync import Scope
 from rostrum.sync.cursor import Cursor, decode_cursor, encode_cursor
-from rostrum.sync.record_json import build_record_columns
+from rostrum.sync.record_json import build_json_object, build_record_json
 from rostrum.sync.schemas import PullMetadata
 from rostrum.sync.scopes import get_data_epoch, get_readable_scope_ids, parse_scope_id
 from rostrum.sync.tables import SYNCED_TABLES
@@ -26,36 +25,36 @@ VERSIONS_PER_PAGE = 5000
 DELETIONS_KEY = "deletions"
 
 
-def aggregate_page_rows(
-    model: type[SyncedModel] | type[Tombstone], columns: Sequence[ColumnElement[Any]]
-) -> ColumnElement[Any]:
+def aggregate_page_rows(sql_table: Table, row_json: ColumnElement[str]) -> ColumnElement[Any]:
     """Return a subquery that yields the page's rows as comma-separated JSON objects."""
     rows = (
-        select(*columns)
+        select(row_json.label("json"))
         .where(
-            model.scope_id == bindparam("scope_id"),
-            model.version > bindparam("start_version"),
-            model.version <= bindparam("end_version"),
+            sql_table.c.scope_id == bindparam("scope_id"),
+            sql_table.c.version > bindparam("start_version"),
+            sql_table.c.version <= bindparam("end_version"),
         )
-        .order_by(model.version)
+        .order_by(sql_table.c.version)
         .subquery()
     )
-    row_json = cast(func.row_to_json(rows.table_valued()), Text)
-    return select(func.aggregate_strings(row_json, ",")).scalar_subquery()
+    return select(func.aggregate_strings(rows.c.json, ",")).scalar_subquery()
 
 
 @cache
 def build_page_query(scope_kind: str) -> Executable:
     """Return a query with one column per table of `scope_kind` and one for deletions."""
-    deletion_columns: list[ColumnElement[Any]] = [
-        Tombstone.table_name.label("table"),
-        Tombstone.record_id.label("id"),
-        Tombstone.parent_id.label("parentId"),
-    ]
+    tombstones = Model.metadata.tables["tombstones"]
+    deletion_json = build_json_object(
+        {
+            "table": tombstones.c.table_name,
+            "id": tombstones.c.record_id,
+            "parentId": tombstones.c.parent_id,
+        }
+    )
     return select(
-        aggregate_page_rows(Tombstone, deletion_columns).label(DELETIONS_KEY),
+        aggregate_page_rows(tombstones, deletion_json).label(DELETIONS_KEY),
         *(
-            aggregate_page_rows(table.model, build_record_columns(table)).label(table.name)
+            aggregate_page_rows(table.sql_table, build_record_json(table)).label(table.name)
             for table in SYNCED_TABLES
             if table.scope_kind == scope_kind
         ),

@@ -149,4 +149,4 @@ def push_changes(
     processor.batch.flush()
 
     results = [results_by_index[index] for index in range(len(pending_changes))]
-    return PushResponse(results=results, server_time=processor.batch.current_time)
+    return PushResponse.model_construct(results=results, server_time=processor.batch.current_time)

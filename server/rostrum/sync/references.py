@@ -3,11 +3,12 @@
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from contextlib import suppress
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, func, select
 
-from rostrum.core.database import match_any_id
+from rostrum.core.database import bind_ids, match_any_id
 from rostrum.core.errors import ConflictError, NotFoundError
 from rostrum.files.service import mark_file_referenced
 from rostrum.sync.batch import RecordBatch
@@ -23,6 +24,12 @@ def collect_target_ids(changes: Sequence[Change], field_name: str) -> set[UUID]:
         with suppress(ValueError):
             target_ids.add(UUID(value))
     return target_ids
+
+
+@cache
+def build_child_count_query(table: SyncedTable, reference: Reference) -> Executable:
+    column = table.sql_table.c[reference.column]
+    return select(column, func.count()).where(match_any_id(column)).group_by(column)
 
 
 class ReferenceResolver:
@@ -82,7 +89,6 @@ class ReferenceResolver:
     def _load_child_counts(
         self, table: SyncedTable, reference: Reference, parent_ids: set[UUID]
     ) -> None:
-        column = table.sql_table.c[reference.column]
-        query = select(column, func.count()).where(match_any_id(column, parent_ids))
-        for parent_id, child_count in self._batch.session.execute(query.group_by(column)):
+        query = build_child_count_query(table, reference)
+        for parent_id, child_count in self._batch.session.execute(query, bind_ids(parent_ids)):
             self._child_counts[reference][parent_id] = child_count

@@ -8,13 +8,13 @@ from rostrum.sync.schemas import PullResponse, PushRequest, PushResponse
 router = create_authenticated_router(prefix="/sync", tag="sync")
 
 
-@router.post("/push")
+@router.post("/push", response_model=PushResponse)
 def push_changes(
     body: PushRequest, identity: CurrentIdentity, session: DatabaseSession
-) -> PushResponse:
+) -> Response:
     response = push.push_changes(session, user_id=identity.user_id, pending_changes=body.changes)
     session.commit()
-    return response
+    return Response(response.model_dump_json(), media_type="application/json")
 
 
 @router.get("/pull", response_model=PullResponse)

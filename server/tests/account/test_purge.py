@@ -55,6 +55,7 @@ def test_no_column_can_refer_to_a_user_without_a_foreign_key():
     }
 
     assert undeclared_columns == {
+        "laps.session_id",
         "outbox_entries.message_id",
         "tombstones.parent_id",
         "tombstones.record_id",

@@ -1,0 +1,48 @@
+"""Writes many rows with one statement. A column that a row lacks becomes NULL."""
+
+from collections.abc import Mapping, Sequence
+from functools import cache
+from typing import Any
+
+from psycopg.sql import SQL, Identifier
+from pydantic_core import to_json
+from sqlalchemy import JSON, Table, Text, Update, bindparam, cast, column, func, update
+from sqlalchemy.orm import Session
+
+
+def insert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]]) -> None:
+    """Insert with a binary COPY, which takes two thirds of the time of an INSERT.
+
+    SQLAlchemy has no COPY, so errors are psycopg's own.
+    """
+    if not rows:
+        return
+    column_names = table.columns.keys()
+    names = {
+        "table": Identifier(table.name),
+        "columns": SQL(", ").join(map(Identifier, column_names)),
+    }
+    cursor = session.connection().connection.cursor()
+    cursor.execute(SQL("SELECT {columns} FROM {table} LIMIT 0").format(**names))
+    type_oids = [description[1] for description in cursor.description]
+    statement = SQL("COPY {table} ({columns}) FROM STDIN (FORMAT BINARY)").format(**names)
+    with cursor.copy(statement) as copy:
+        copy.set_types(type_oids)
+        for row in rows:
+            copy.write_row(tuple(map(row.get, column_names)))
+
+
+@cache
+def build_update_statement(table: Table) -> Update:
+    source = (
+        func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
+        .table_valued(*(column(item.name, item.type) for item in table.columns))
+        .render_derived(with_types=True)
+    )
+    values = {item.name: source.c[item.name] for item in table.columns if not item.primary_key}
+    return update(table).where(table.c.id == source.c.id).values(values)
+
+
+def update_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]]) -> None:
+    if rows:
+        session.execute(build_update_statement(table), {"rows_json": to_json(rows).decode()})
