@@ -29,7 +29,11 @@ const createGarage = async (records) => {
     addReminder: (trigger) =>
       dispatchEdit(saveReminder(undefined, { carId: CAR.id, title: 'Diff oil', trigger })),
     addLog: (logFields, options) => {
-      const fields = buildRecord('maintenanceLogs', { carId: CAR.id, ...logFields });
+      const fields = buildRecord('maintenanceLogs', {
+        carId: CAR.id,
+        date: '2026-05-20',
+        ...logFields,
+      });
       dispatchEdit(saveLog({ fields, trigger: NO_TRIGGER, ...options }));
       return device.getRecords('maintenanceLogs').find(({ id }) => id === fields.id);
     },
@@ -66,6 +70,25 @@ describe('a run-time reminder', () => {
     garage.editLog(log, { runMinutes: 50 });
 
     expect(garage.getRemainingMinutes()).toBe(120);
+  });
+
+  test('does not count an earlier run that is entered later', async () => {
+    const garage = await createGarage();
+    garage.addReminder(RUN_TIME_TRIGGER);
+
+    garage.addLog({ date: '2026-03-01', runMinutes: 150 });
+
+    expect(garage.getRemainingMinutes()).toBe(120);
+  });
+
+  test('counts a new run although an earlier entry has a future date', async () => {
+    const garage = await createGarage();
+    garage.addLog({ date: '2027-05-20', runMinutes: 10 });
+    garage.addReminder(RUN_TIME_TRIGGER);
+
+    garage.addLog({ runMinutes: 30 });
+
+    expect(garage.getRemainingMinutes()).toBe(90);
   });
 
   test('no longer counts a deleted log', async () => {
@@ -128,6 +151,20 @@ describe('a reminder set on a log', () => {
     expect(garage.getRemainingMinutes()).toBe(120);
   });
 
+  test('no longer starts at the log once it is reopened', async () => {
+    const garage = await createGarage();
+    garage.addLog({}, { trigger: { ...RUN_TIME_TRIGGER, isRepeating: false } });
+    const run = garage.addLog({ runMinutes: 130 });
+    garage.device.dispatch(completeReminder(garage.getReminder()));
+    garage.device.dispatch(
+      saveReminder(garage.getReminder(), { carId: CAR.id, trigger: RUN_TIME_TRIGGER }),
+    );
+
+    garage.editLog(run, { runMinutes: 300 });
+
+    expect(garage.getRemainingMinutes()).toBe(120);
+  });
+
   test('is deleted when the log is saved without a trigger', async () => {
     const garage = await createGarage();
     const job = garage.addLog({}, { trigger: RUN_TIME_TRIGGER });
@@ -147,6 +184,18 @@ describe('completing a repeating reminder', () => {
     garage.device.dispatch(completeReminder(garage.getReminder()));
 
     expect(garage.getReminder()).toMatchObject({ dueRunMinutes: 255, resolution: null });
+  });
+
+  test('keeps the new interval when a run of the previous one is corrected', async () => {
+    const garage = await createGarage();
+    garage.addReminder(RUN_TIME_TRIGGER);
+    const run = garage.addLog({ runMinutes: 135 });
+    garage.device.dispatch(completeReminder(garage.getReminder()));
+    garage.addLog({ runMinutes: 20 });
+
+    garage.editLog(run, { runMinutes: 315 });
+
+    expect(garage.getRemainingMinutes()).toBe(100);
   });
 
   test('sets the next date from the day of the job, at the same time of day', async () => {

@@ -1,5 +1,5 @@
 // A car's run time is never stored. It is the sum over its logs and timing sessions.
-import { sum } from 'd3-array';
+import { bisectRight, cumsum, min, sort, sum } from 'd3-array';
 
 import { toDateString } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
@@ -8,18 +8,35 @@ const MINUTES_PER_HOUR = 60;
 
 export const sumRunMinutes = (records) => sum(records, ({ runMinutes }) => runMinutes);
 
-/** Orders logs by date, and those of one date by the time they were entered. */
-export const isLogAtOrBefore = (log, otherLog) =>
-  log.date === otherLog.date ? log.createdAt <= otherLog.createdAt : log.date < otherLog.date;
+/**
+ * Returns a string that orders runs by date, and those of one date by `createdAt`. A missing or
+ * future `date` is replaced by the date of `createdAt`.
+ */
+export const getRunSortKey = ({ date, createdAt }) =>
+  `${min([date, toDateString(createdAt)])} ${createdAt}`;
+
+/** Merges a car's logs and sessions into `{id, sortKey, runMinutes}`, oldest first. */
+export const listRuns = (logs, sessions) => {
+  const sessionRecords = sessions.map((session) => ({ ...session, createdAt: session.startedAt }));
+  const runs = [...logs, ...sessionRecords].map((record) => ({
+    id: record.id,
+    sortKey: getRunSortKey(record),
+    runMinutes: record.runMinutes ?? 0,
+  }));
+  return sort(runs, (run) => run.sortKey);
+};
 
 /** Returns the car's run time as it stood at `log`, including that log's own minutes. */
-export const sumRunMinutesThroughLog = (log, { logs, sessions }) => {
-  const sessionRuns = sessions.map(({ startedAt, runMinutes }) => ({
-    date: toDateString(startedAt),
-    createdAt: startedAt,
-    runMinutes,
-  }));
-  return sumRunMinutes([...logs, ...sessionRuns].filter((run) => isLogAtOrBefore(run, log)));
+export const sumRunMinutesThroughLog = (runs, log) => {
+  const logSortKey = getRunSortKey(log);
+  return sumRunMinutes(runs.filter(({ sortKey }) => sortKey <= logSortKey));
+};
+
+/** Returns the last run that contributed to the first `totalMinutes`, or undefined. */
+export const findLastRunInTotal = (runs, totalMinutes) => {
+  const timedRuns = runs.filter(({ runMinutes }) => runMinutes > 0);
+  const runningTotals = cumsum(timedRuns, ({ runMinutes }) => runMinutes);
+  return timedRuns[bisectRight(runningTotals, totalMinutes) - 1];
 };
 
 export const sumSessionMinutesOnDate = (sessions, date) =>

@@ -1,11 +1,12 @@
 // The fields that each edit writes to a reminder. A `trigger` is the value that forms edit:
 // `{type: 'none' | 'date' | 'runTime', dueAt, repeatDays, intervalMinutes, isRepeating}`.
+import { max } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 
 import { pickChangedFields } from '../../utils/objects';
-import { isLogAtOrBefore } from '../garage/runTime';
+import { findLastRunInTotal, getRunSortKey } from '../garage/runTime';
 
 const DEFAULT_DELAY_DAYS = 7;
 const DEFAULT_TIME_OF_DAY = { hours: 18 };
@@ -42,11 +43,12 @@ export const getTrigger = (reminder, today) => {
   };
 };
 
+export const isCountingRunTime = (reminder) =>
+  reminder?.resolution === null && reminder.dueRunMinutes !== null;
+
 /** An open run-time reminder keeps its start. Any other counts from the total, `runMinutes`. */
-export const getStartRunMinutes = (reminder, runMinutes) => {
-  const isCounting = reminder?.resolution === null && reminder.dueRunMinutes !== null;
-  return isCounting ? (reminder.startRunMinutes ?? 0) : runMinutes;
-};
+export const getStartRunMinutes = (reminder, runMinutes) =>
+  isCountingRunTime(reminder) ? (reminder.startRunMinutes ?? 0) : runMinutes;
 
 export const buildTriggerFields = (trigger, startRunMinutes) =>
   trigger.type === 'date'
@@ -79,17 +81,27 @@ export const buildCompletionFields = (reminder, { date, runMinutes, logId = null
 };
 
 /**
- * Moves a run-time interval by the change in the minutes that precede it, so that only runs after
- * its start count toward it. The interval starts at `startLog`, or else at the reminder's creation.
- * `previousLog` is undefined for an insert, and `nextLog` for a delete.
+ * An interval starts at the reminder's log. Without one, it starts at the reminder's creation or,
+ * once it was restarted, at the last run before the restart.
  */
-export const buildCorrectionFields = (reminder, { startLog, previousLog, nextLog }) => {
-  const { startRunMinutes, dueRunMinutes, createdAt } = reminder;
+const getStartSortKey = ({ logId, createdAt, startRunMinutes }, runs) => {
+  const logRun = runs.find(({ id }) => id === logId);
+  if (logRun) return logRun.sortKey;
+  return max([getRunSortKey({ createdAt }), findLastRunInTotal(runs, startRunMinutes)?.sortKey]);
+};
+
+/**
+ * Moves a run-time interval by the change in the minutes that precede it, so that only runs after
+ * its start count toward it. `previousRuns` are the car's runs before the edit. `previousLog` is
+ * undefined for an insert, and `nextLog` for a delete.
+ */
+export const buildCorrectionFields = (reminder, { previousRuns, previousLog, nextLog }) => {
+  const { startRunMinutes, dueRunMinutes } = reminder;
   if (startRunMinutes === null || dueRunMinutes === null) return {};
 
-  const precedesStart = (log) =>
-    startLog ? isLogAtOrBefore(log, startLog) : log.createdAt < createdAt;
-  const getPrecedingMinutes = (log) => (log && precedesStart(log) ? (log.runMinutes ?? 0) : 0);
+  const startSortKey = getStartSortKey(reminder, previousRuns);
+  const getPrecedingMinutes = (log) =>
+    log && getRunSortKey(log) <= startSortKey ? (log.runMinutes ?? 0) : 0;
   const offsetMinutes = Math.max(
     getPrecedingMinutes(nextLog) - getPrecedingMinutes(previousLog),
     -startRunMinutes,

@@ -1,5 +1,5 @@
 import { selectCarLogs, selectCarSessions } from './garageSelectors';
-import { sumRunMinutesThroughLog } from '../../domain/garage/runTime';
+import { listRuns, sumRunMinutesThroughLog } from '../../domain/garage/runTime';
 import {
   buildCompletionFields,
   buildCorrectionFields,
@@ -19,11 +19,11 @@ const selectLog = (state, logId) => selectRecord(state, 'maintenanceLogs', logId
 const selectOpenReminders = (state, carId) =>
   selectRecordsByField(state, 'reminders', 'carId', carId).filter(({ resolution }) => !resolution);
 
-const buildCorrection = (state, reminder, logChange) => {
-  const startLog = selectLog(state, reminder.logId);
-  const fields = buildCorrectionFields(reminder, { startLog, ...logChange });
-  return buildUpdate('reminders', reminder, fields);
-};
+const selectRuns = (state, carId) =>
+  listRuns(selectCarLogs(state, carId), selectCarSessions(state, carId));
+
+const buildCorrection = (reminder, logChange) =>
+  buildUpdate('reminders', reminder, buildCorrectionFields(reminder, logChange));
 
 /** Returns the edits of the reminder that is set on the log itself. */
 const buildLogReminderEdits = ({ reminder, trigger, previousLog, nextLog, runMinutes }) => {
@@ -48,14 +48,12 @@ export const saveLog =
     const wasDeleted = Boolean(log) && !previousLog;
     if (wasDeleted) return;
 
+    const previousRuns = selectRuns(getState(), (log ?? fields).carId);
     const logId = dispatch(saveRecord('maintenanceLogs', log, fields));
     const state = getState();
     const nextLog = selectLog(state, logId);
     const { carId, date } = nextLog;
-    const runMinutes = sumRunMinutesThroughLog(nextLog, {
-      logs: selectCarLogs(state, carId),
-      sessions: selectCarSessions(state, carId),
-    });
+    const runMinutes = sumRunMinutesThroughLog(selectRuns(state, carId), nextLog);
     const otherEdits = selectOpenReminders(state, carId)
       .filter(({ id }) => id !== reminder?.id)
       .map((other) =>
@@ -65,7 +63,7 @@ export const saveLog =
               other,
               buildCompletionFields(other, { date, runMinutes, logId }),
             )
-          : buildCorrection(state, other, { previousLog, nextLog }),
+          : buildCorrection(other, { previousRuns, previousLog, nextLog }),
       );
     const ownEdits = buildLogReminderEdits({ reminder, trigger, previousLog, nextLog, runMinutes });
     dispatch(saveEdits([...otherEdits, ...ownEdits]));
@@ -74,8 +72,9 @@ export const saveLog =
 export const deleteLog = (log) => (dispatch, getState) => {
   const state = getState();
   const previousLog = selectLog(state, log.id);
+  const previousRuns = selectRuns(state, log.carId);
   const corrections = selectOpenReminders(state, log.carId).map((reminder) =>
-    buildCorrection(state, reminder, { previousLog }),
+    buildCorrection(reminder, { previousRuns, previousLog }),
   );
   dispatch(saveEdits([...corrections, buildDelete('maintenanceLogs', log)]));
 };

@@ -2,6 +2,7 @@ import {
   buildCompletionFields,
   buildTriggerFields,
   getStartRunMinutes,
+  isCountingRunTime,
   isTriggerChanged,
 } from '../../domain/reminders/reminderEdits';
 import { isTriggerReached } from '../../domain/reminders/reminderState';
@@ -25,7 +26,10 @@ export const saveReminder =
     const triggerFields = buildTriggerFields(trigger, getStartRunMinutes(reminder, runMinutes));
     const context = { nowMs: clock.getWallTimeMs(), runMinutes };
     const stateFields = isTriggerReached(triggerFields, context) ? {} : { resolution: null };
-    dispatch(saveRecord('reminders', reminder, { ...fields, ...triggerFields, ...stateFields }));
+    // An interval that starts now no longer starts at the reminder's log.
+    const logFields = trigger.type === 'runTime' && !isCountingRunTime(reminder) && { logId: null };
+    const newFields = { ...fields, ...triggerFields, ...stateFields, ...logFields };
+    dispatch(saveRecord('reminders', reminder, newFields));
   };
 
 /** Completes a reminder now, without a log. */
