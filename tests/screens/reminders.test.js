@@ -1,7 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRecord } from '../../dev/recordFactory';
-import { advanceTime, fillField, pressButton, renderSignedInApp } from '../support/renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  pressControl,
+  renderSignedInApp,
+} from '../support/renderApp';
 import { toInstant } from '../support/storedRecord';
 
 const CAR = buildRecord('cars');
@@ -22,8 +28,8 @@ const chooseReminderAction = async (name) => {
   await pressButton(name);
 };
 
-const pickDueDate = async ({ datePicker }, localTime) => {
-  await pressButton(/^Due date/);
+const pickDate = async ({ datePicker }, buttonName, localTime) => {
+  await pressButton(buttonName);
   await act(async () => datePicker.openDialog.mock.lastCall[0].onChange(new Date(localTime)));
 };
 
@@ -54,6 +60,53 @@ test('Done offers to log the job, and saving the log resolves the reminder', asy
 
   expect((await account.pullRecords('maintenanceLogs'))[1].title).toBe('Change diff oil');
   expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: 'done' }]);
+});
+
+describe('a new log with the title of an open reminder', () => {
+  const fillLogForm = async (reminderFields) => {
+    const app = await renderGarage({ ...FIRED_FIELDS, ...reminderFields });
+    await pressButton(/^Buggy 8 · Nitro/);
+    await pressButton('Add a log entry');
+    await fillField('Title', 'change diff oil');
+    return app;
+  };
+
+  test('marks the reminder done', async () => {
+    const { account } = await fillLogForm();
+
+    await pressButton('Save');
+
+    expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: 'done' }]);
+  });
+
+  test('restarts a repeating reminder instead of adding a second one', async () => {
+    const { account } = await fillLogForm({ repeatRunMinutes: 120 });
+    await fillField('Title', 'Diffs');
+    await pressControl('radio', 'On a date');
+    await fillField('Title', 'Change diff oil');
+
+    await pressButton('Save');
+
+    expect(await account.pullRecords('reminders')).toMatchObject([{ dueRunMinutes: 252 }]);
+  });
+
+  test('leaves the reminder open when its switch is off', async () => {
+    const { account } = await fillLogForm();
+    await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', false));
+
+    await pressButton('Save');
+
+    expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: null }]);
+  });
+
+  test('leaves the reminder open when the job is older than it', async () => {
+    const { account, services } = await fillLogForm();
+    await pickDate(services, /^Date/, '2026-03-01T12:00');
+
+    await pressButton('Save');
+
+    expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: null }]);
+  });
 });
 
 test('Undo restores the interval of a repeating reminder', async () => {
@@ -96,7 +149,7 @@ test('a fired reminder returns to pending when its interval is extended', async 
 test('a done reminder returns to pending when it gets a future date', async () => {
   const { services } = await renderGarage({ dueAt: PAST_INSTANT, resolution: 'done' });
   await chooseReminderAction('Edit reminder');
-  await pickDueDate(services, '2026-05-25T18:00');
+  await pickDate(services, /^Due date/, '2026-05-25T18:00');
 
   await pressButton('Save');
 
@@ -119,7 +172,7 @@ test.each([
 test('a new date in the past is refused', async () => {
   const { services } = await renderGarage({ dueAt: PAST_INSTANT });
   await chooseReminderAction('Edit reminder');
-  await pickDueDate(services, '2026-05-19T18:00');
+  await pickDate(services, /^Due date/, '2026-05-19T18:00');
 
   await pressButton('Save');
 

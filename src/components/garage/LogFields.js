@@ -35,7 +35,7 @@ const SessionMinutesNotice = ({ carId }) => {
   );
 };
 
-const LogFields = ({ car }) => {
+const LogFields = ({ car, afterTitle }) => {
   const { currency } = useSelector(selectUser);
   const logs = useRecords('maintenanceLogs');
   const category = useWatch({ name: 'category' });
@@ -49,13 +49,7 @@ const LogFields = ({ car }) => {
 
   return (
     <>
-      <ChoiceField
-        name="category"
-        label="Category"
-        options={LOG_CATEGORIES}
-        isLabelHidden
-        isScrollable
-      />
+      <ChoiceField name="category" label="Category" options={LOG_CATEGORIES} isLabelHidden />
       <SuggestionField
         name="title"
         label="Title"
@@ -63,6 +57,7 @@ const LogFields = ({ car }) => {
         suggestions={suggestions.titles}
         requiredMessage="Say what you did."
       />
+      {afterTitle}
       <DateField name="date" label="Date" />
       <FieldRow>
         <MoneyField name="cost" label="Cost" currency={currency} />

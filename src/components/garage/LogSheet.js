@@ -19,14 +19,13 @@ import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
 
 const RepeatLogSheet = ({ car, log, onClose }) => {
-  const currentReminder = useSelector((state) => selectLogReminder(state, log.id));
-  const [reminder] = useState(currentReminder);
+  const reminder = useSelector((state) => selectLogReminder(state, log.id));
 
   return (
     <LogFormSheet
       car={car}
       newLogValues={buildRepeatedLogValues(log)}
-      completedReminder={reminder}
+      jobReminder={reminder}
       onClose={onClose}
     />
   );

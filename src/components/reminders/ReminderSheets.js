@@ -50,7 +50,7 @@ const ReminderLogSheet = ({ reminder, onClose }) => {
     <LogFormSheet
       car={car}
       newLogValues={buildReminderLogValues(reminder, logs)}
-      completedReminder={reminder}
+      jobReminder={reminder}
       onClose={onClose}
     />
   );
