@@ -4,6 +4,7 @@ import { CLUB_ROLES } from '../../constants/club';
 import { normalizeText } from '../../utils/text';
 
 const INVITE_CODE_PATTERN = /^[A-Z0-9]{8}$/;
+const INVITATION_PROMPT = 'open the Club tab and enter the code';
 
 /** Describes a club's `memberships` from the point of view of the user with `userId`. */
 export const buildRoster = (memberships, userId) => {
@@ -37,8 +38,12 @@ export const getInitials = (displayName) => {
     .toUpperCase();
 };
 
+export const formatInvitation = (clubName, inviteCode) =>
+  `Join ${clubName} on Rostrum: ${INVITATION_PROMPT} ${inviteCode}`;
+
+/** Also reads a pasted invitation, because messaging apps copy only whole messages. */
 export const parseInviteCodeInput = (text) => {
-  const value = text.replace(/[\s-]/g, '').toUpperCase();
+  const value = text.split(INVITATION_PROMPT).at(-1).replace(/[\s-]/g, '').toUpperCase();
   return INVITE_CODE_PATTERN.test(value)
     ? { value }
     : { errorMessage: 'An invite code has 8 letters and digits.' };

@@ -1,5 +1,6 @@
 import {
   buildRoster,
+  formatInvitation,
   getInitials,
   getMemberName,
   parseInviteCodeInput,
@@ -46,6 +47,12 @@ test.each([
 
 test.each(['ACDE3467', 'acde3467', ' acde 3467\n', 'ACDE-3467'])('reads the code %j', (text) => {
   expect(parseInviteCodeInput(text)).toEqual({ value: 'ACDE3467' });
+});
+
+test('reads the code of a pasted invitation', () => {
+  const invitation = formatInvitation('Valley RC Club', 'ACDE3467');
+
+  expect(parseInviteCodeInput(invitation)).toEqual({ value: 'ACDE3467' });
 });
 
 test.each(['ACDE346', 'ACDE34679', 'ACDE346!'])('refuses the code %j', (text) => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import { TEXT_STYLES } from '../../../constants/typography';
 import { useServices } from '../../../contexts/ServicesContext';
+import { formatInvitation } from '../../../domain/club/members';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useInviteCode from '../../../hooks/useInviteCode';
 import useThemedStyles from '../../../hooks/useThemedStyles';
@@ -28,9 +29,7 @@ const InviteCodeCard = ({ club, memberCount }) => {
   const shareAction = useAsyncAction(async () => {
     // Another admin may have replaced the code since it was loaded.
     const currentCode = await refreshCode();
-    await sharing.shareText(
-      `Join ${club.name} on Rostrum: open the Club tab and enter the code ${currentCode}`,
-    );
+    await sharing.shareText(formatInvitation(club.name, currentCode));
   });
 
   if (hasLoadFailed) {
