@@ -3,8 +3,7 @@ import { sort, sum } from 'd3-array';
 import { getMemberName } from './members';
 import { LEDGER_CATEGORIES, LEDGER_KINDS } from '../../constants/club';
 import { formatCsv } from '../../utils/csv';
-import { toMinorUnits } from '../../utils/money';
-import { formatNumber } from '../../utils/numbers';
+import { formatMoney, toMinorUnits } from '../../utils/money';
 import { getOptionLabel } from '../../utils/text';
 
 const CSV_HEADER = [
@@ -62,9 +61,10 @@ export const sumLedgerRows = (rows) => ({
   expenses: sum(rows, ({ signedAmount }) => Math.max(-signedAmount, 0)),
 });
 
-/** Formats an amount without its currency: "2,418.50" or "−96.50". */
-export const formatLedgerAmount = (minorUnits) => {
-  const digits = formatNumber(toMajorUnits(Math.abs(minorUnits)), { minimumFractionDigits: 2 });
+/** Formats an amount with the decimals of `currency`, but no symbol: "2,418.50" or "−96.50". */
+export const formatLedgerAmount = (minorUnits, currency) => {
+  const text = formatMoney(Math.abs(minorUnits), currency, { currencyDisplay: 'code' });
+  const digits = text.replace(currency, '').trim();
   return minorUnits < 0 ? `−${digits}` : digits;
 };
 

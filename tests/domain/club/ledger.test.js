@@ -74,11 +74,12 @@ test('sums income and expenses separately', () => {
 });
 
 test.each([
-  [241850, '2,418.50'],
-  [-5, '−0.05'],
-  [0, '0.00'],
-])('formats %d minor units as %s', (minorUnits, expectedText) => {
-  expect(formatLedgerAmount(minorUnits)).toBe(expectedText);
+  [241850, 'USD', '2,418.50'],
+  [-5, 'EUR', '−0.05'],
+  [0, 'USD', '0.00'],
+  [150000, 'JPY', '1,500'],
+])('formats %d minor units of %s as %s', (minorUnits, currency, expectedText) => {
+  expect(formatLedgerAmount(minorUnits, currency)).toBe(expectedText);
 });
 
 test('labels an unknown category with its value', () => {

@@ -70,7 +70,13 @@ const FinancesSection = ({ club, roster }) => {
       <GroupedList
         header={header}
         sections={buildMonthSections(filteredRows)}
-        renderRow={(row) => <LedgerRow row={row} onPress={() => setForm({ entry: row.entry })} />}
+        renderRow={(row) => (
+          <LedgerRow
+            row={row}
+            currency={club.currency}
+            onPress={() => setForm({ entry: row.entry })}
+          />
+        )}
         emptyView={emptyView}
         hasAddButton={hasEntries}
       />

@@ -9,10 +9,10 @@ import Text from '../../ui/Text';
 // The section heading shows the year.
 const formatDay = createDateFormatter({ day: 'numeric', month: 'short' });
 
-const LedgerRow = ({ row: { entry, signedAmount, balance }, onPress }) => {
+const LedgerRow = ({ row: { entry, signedAmount, balance }, currency, onPress }) => {
   const category = getLedgerCategory(entry.category);
   const isIncome = entry.kind === 'income';
-  const balanceText = formatLedgerAmount(balance);
+  const balanceText = formatLedgerAmount(balance, currency);
 
   return (
     <ListRow
@@ -22,7 +22,7 @@ const LedgerRow = ({ row: { entry, signedAmount, balance }, onPress }) => {
       trailing={
         <View>
           <Text variant="figureSmall" color={isIncome ? 'faster' : 'text'} align="right">
-            {`${isIncome ? '+' : ''}${formatLedgerAmount(signedAmount)}`}
+            {`${isIncome ? '+' : ''}${formatLedgerAmount(signedAmount, currency)}`}
           </Text>
           <Text
             aria-label={`Balance ${balanceText}`}
