@@ -111,3 +111,15 @@ test('a corrupt photo is refused with a message', async ({ account, openDevice }
 
   await expect(page.getByRole('alert')).toHaveText(/^That file is damaged/);
 });
+
+test('a double tap zooms a photo in the viewer', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await addCarWithPhoto(page);
+  await pressButton(page, /^Buggy 8/);
+  await pressButton(page, 'View photos');
+  const photo = page.getByRole('dialog').getByRole('img', { name: 'Photo' });
+
+  await photo.dblclick();
+
+  await expect.poll(async () => (await photo.boundingBox()).width).toBe(975);
+});

@@ -2,10 +2,10 @@ import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useRef, useState } from 'react';
-import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Photo from './Photo';
+import PhotoPage from './PhotoPage';
 import { SPACING } from '../../constants/layout';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import Overlay from '../modals/Overlay';
@@ -13,7 +13,6 @@ import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 
 const PAGE_HEIGHT_RATIO = 0.72;
-const MAX_ZOOM_SCALE = 4;
 
 /** Shows `paths` full screen, one per page. */
 const PhotoViewer = ({ paths, initialIndex = 0, onClose }) => {
@@ -48,14 +47,9 @@ const PhotoViewer = ({ paths, initialIndex = 0, onClose }) => {
           keyExtractor={(path) => path}
           contentContainerStyle={styles.pages}
           renderItem={({ item }) => (
-            // iOS zooms a scroll view's content on a pinch.
-            <ScrollView
-              maximumZoomScale={MAX_ZOOM_SCALE}
-              alwaysBounceVertical={false}
-              style={pageSize}
-            >
-              <Photo path={item} contentFit="contain" hasRetry isTransparent style={pageSize} />
-            </ScrollView>
+            <View style={pageSize}>
+              <PhotoPage path={item} />
+            </View>
           )}
           onScroll={({ nativeEvent }) =>
             setPageIndex(Math.round(nativeEvent.contentOffset.x / width))

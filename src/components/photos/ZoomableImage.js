@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -22,14 +24,25 @@ const clampOffset = (offset, length, scale) => {
 /** Fills its parent with the local image at `uri`. A pinch or a double tap zooms, and a drag pans. */
 const ZoomableImage = ({ uri, label, onError }) => {
   const [{ width, height }, setFrameSize] = useState({ width: 0, height: 0 });
+  const [isZoomed, setIsZoomed] = useState(false);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
+  useAnimatedReaction(
+    () => scale.get() > 1,
+    (isScaled, wasScaled) => {
+      if (isScaled !== wasScaled) scheduleOnRN(setIsZoomed, isScaled);
+    },
+  );
+
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
     scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
   });
+  // Takes a drag from an enclosing pager only while the image is zoomed.
   const pan = Gesture.Pan()
+    .enabled(isZoomed)
+    .minDistance(1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
@@ -50,7 +63,10 @@ const ZoomableImage = ({ uri, label, onError }) => {
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+    <GestureDetector
+      gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}
+      touchAction={isZoomed ? 'none' : 'pan-x'}
+    >
       <View style={styles.frame} onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
