@@ -92,7 +92,7 @@ describe('the car screen', () => {
 
     await pressButton('Share history as CSV');
 
-    expect(screen.getByText('The history couldn’t be shared.')).toBeOnTheScreen();
+    expect(screen.getByText("The history couldn't be shared.")).toBeOnTheScreen();
   });
 });
 

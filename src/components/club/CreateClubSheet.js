@@ -29,7 +29,7 @@ const CreateClubSheet = ({ onClose }) => {
         label="Currency"
         hint="For the club's finances. It can't be changed later."
       />
-      <Notice tone="info">You become the club’s admin, with a code to invite other drivers.</Notice>
+      <Notice tone="info">You become its admin, with a code to invite other drivers.</Notice>
     </FormSheet>
   );
 };

@@ -58,7 +58,7 @@ const CarActions = ({ car }) => {
       await dispatch(shareCarHistory(car));
     } catch {
       showToast({
-        message: 'The history couldn’t be shared.',
+        message: "The history couldn't be shared.",
         action: { label: 'Retry', onPress: shareHistory },
       });
     }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
-import { getCarPalette } from '../../domain/garage/carSummary';
+import { getPaletteForId } from '../../domain/palettes';
 import { formatCount } from '../../utils/text';
 import ArtworkBackdrop from '../artwork/ArtworkBackdrop';
 import BuggyArtwork from '../artwork/BuggyArtwork';
@@ -23,7 +23,7 @@ const CarCover = ({ car }) => {
   const height = useSafeAreaInsets().top + useWindowDimensions().width * HEIGHT_TO_WIDTH_RATIO;
   const [isViewing, setIsViewing] = useState(false);
   const { photoPaths } = car;
-  const palette = getCarPalette(car.id);
+  const palette = getPaletteForId(car.id);
   const bottomFade = (
     <LinearGradient
       colors={[colors.brand + ZERO_ALPHA_SUFFIX, colors.brand]}

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { POWER_TYPES } from '../../constants/garage';
-import { describeLastService, getCarPalette } from '../../domain/garage/carSummary';
+import { describeLastService } from '../../domain/garage/carSummary';
+import { getPaletteForId } from '../../domain/palettes';
 import { useRecordsByField } from '../../hooks/useRecords';
 import { formatNumber } from '../../utils/numbers';
 import { getOptionLabel, joinDetails } from '../../utils/text';
@@ -14,7 +15,7 @@ import Text from '../ui/Text';
 const GarageCard = ({ car, dueCount, onPress }) => {
   const logs = useRecordsByField('maintenanceLogs', 'carId', car.id);
   const lastService = useMemo(() => describeLastService(logs), [logs]);
-  const palette = getCarPalette(car.id);
+  const palette = getPaletteForId(car.id);
   const powerType = getOptionLabel(POWER_TYPES, car.powerType);
   const dueLabel = dueCount > 0 && `${formatNumber(dueCount)} due`;
 

@@ -30,7 +30,7 @@ const SessionMinutesNotice = ({ carId }) => {
 
   return (
     <Notice tone="info" icon={faStopwatch}>
-      {`This day’s sessions already added ${formatMinutes(minutes)}. Enter only extra run time.`}
+      {`This day's sessions already added ${formatMinutes(minutes)}. Enter only extra run time.`}
     </Notice>
   );
 };

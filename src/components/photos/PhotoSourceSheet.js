@@ -37,7 +37,7 @@ const PhotoSourceSheet = ({ maxCount = 1, onPick, onClose }) => {
     <Sheet title="Add a photo" onClose={onClose}>
       {isCameraDenied && (
         <Notice action={{ label: 'Settings', onPress: system.openSettings }}>
-          Rostrum needs the camera to take a photo. Allow it in your phone’s settings.
+          Rostrum needs the camera to take a photo. Allow it in system settings.
         </Notice>
       )}
       {errorMessage && <Notice tone="danger">{errorMessage}</Notice>}

@@ -53,7 +53,7 @@ const ReminderTriggerFields = ({ reminder }) => {
       runTimeHint={
         elapsedMinutes > 0
           ? `The car has already run ${formatMinutes(elapsedMinutes)} toward this.`
-          : 'Counts the car’s run time from now on.'
+          : "Counts the car's run time from now on."
       }
     />
   );

@@ -3,22 +3,20 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { faWrench } from '@fortawesome/free-solid-svg-icons/faWrench';
-import { useDispatch } from 'react-redux';
 
 import ReminderFormSheet from './ReminderFormSheet';
 import { buildReminderLogValues } from '../../domain/garage/logValues';
 import { isRepeatingReminder } from '../../domain/reminders/reminderEdits';
 import { useRecord, useRecordsByField } from '../../hooks/useRecords';
-import { deleteRecord } from '../../store/records/recordThunks';
 import LogFormSheet from '../garage/LogFormSheet';
-import ConfirmDialog from '../modals/ConfirmDialog';
+import DeleteRecordDialog from '../modals/DeleteRecordDialog';
 import MenuSheet from '../modals/MenuSheet';
 
 const buildCompletionItems = (item, { openSheet, markDone }) => [
   item.reminder.carId && {
     icon: faWrench,
     title: 'Log the job',
-    subtitle: 'Marks it done and adds it to the car’s history',
+    subtitle: "Marks it done and adds it to the car's history",
     onPress: () => openSheet('log', item),
   },
   { icon: faCheck, title: 'Mark done', onPress: () => markDone(item.reminder) },
@@ -58,7 +56,6 @@ const ReminderLogSheet = ({ reminder, onClose }) => {
 
 /** Renders the open sheet of `actions`, the result of `useReminderActions`. */
 const ReminderSheets = ({ actions }) => {
-  const dispatch = useDispatch();
   const { sheet, closeSheet } = actions;
   if (!sheet) return null;
 
@@ -68,11 +65,11 @@ const ReminderSheets = ({ actions }) => {
   if (type === 'edit') return <ReminderFormSheet reminder={reminder} onClose={closeSheet} />;
   if (type === 'delete') {
     return (
-      <ConfirmDialog
-        title="Delete this reminder?"
+      <DeleteRecordDialog
+        table="reminders"
+        record={reminder}
+        noun="reminder"
         message={`“${reminder.title}” is removed from all your devices.`}
-        confirmLabel="Delete"
-        onConfirm={() => dispatch(deleteRecord('reminders', reminder))}
         onClose={closeSheet}
       />
     );

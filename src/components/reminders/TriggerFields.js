@@ -36,7 +36,7 @@ const TriggerFields = ({ types, runTimeHint }) => {
           <NumberField
             name="trigger.repeatDays"
             label="Repeat every"
-            placeholder="Doesn’t repeat"
+            placeholder="Doesn't repeat"
             unit="days"
             limits={LIMITS.repeatDays}
           />

@@ -43,7 +43,7 @@ export const buildLedgerRows = (entries) => {
   ).map((entry) => {
     const signedAmount = toMinorUnits(entry.amount) * (entry.kind === 'income' ? 1 : -1);
     balance += signedAmount;
-    return { id: entry.id, entry, signedAmount, balance };
+    return { id: entry.id, date: entry.date, entry, signedAmount, balance };
   });
 };
 

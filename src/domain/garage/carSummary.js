@@ -1,13 +1,8 @@
 import { max, sum } from 'd3-array';
 
-import { ARTWORK_PALETTES } from '../../constants/theme';
 import { formatShortDate } from '../../utils/dates';
 import { toMinorUnits } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-
-/** Depends only on the id, so a car has the same color on every device. */
-export const getCarPalette = (carId) =>
-  ARTWORK_PALETTES[sum(carId, (character) => character.charCodeAt(0)) % ARTWORK_PALETTES.length];
 
 export const sumCostMinorUnits = (logs) => sum(logs, ({ cost }) => toMinorUnits(cost));
 
@@ -28,7 +23,7 @@ export const describeCarDeletion = ({ logCount, setupCount, reminderCount, photo
     reminderCount > 0 && formatCount(reminderCount, 'reminder'),
     photoCount > 0 && formatCount(photoCount, 'photo'),
   ].filter(Boolean);
-  const keptText = 'Race events and lap times are kept. This can’t be undone.';
+  const keptText = "Race events and lap times are kept. This can't be undone.";
   if (items.length === 0) return keptText;
 
   const itemsText = [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');

@@ -1,10 +1,11 @@
 // A history entry is `{id, type, record, title, date, instant}`. `type` is log, session, event or
 // setup, and `instant` orders the entries of one date.
-import { groups, rollup, sort } from 'd3-array';
+import { rollup, sort } from 'd3-array';
 
 import { getLogCategory } from './logValues';
 import { formatMonth, toDateString } from '../../utils/dates';
 import { joinDetails, normalizeText } from '../../utils/text';
+import { getMonth } from '../monthSections';
 import { getSessionVenue } from '../sessionHistory';
 
 const LABELS_BY_TYPE = { session: 'Session', event: 'Race event', setup: 'Setup' };
@@ -71,8 +72,6 @@ export const buildHistory = ({ carId, logs, sessions, setups, allEvents }) => {
 export const getEntryLabel = ({ type, record }) =>
   LABELS_BY_TYPE[type] ?? getLogCategory(record.category).label;
 
-const getMonth = ({ date }) => date.slice(0, 'YYYY-MM'.length);
-
 /** Returns, per entry, the normalized text that a search matches. */
 export const buildSearchTexts = (entries) => {
   const monthNames = rollup(entries, ([{ date }]) => formatMonth(date), getMonth);
@@ -84,13 +83,3 @@ export const buildSearchTexts = (entries) => {
     );
   });
 };
-
-/** Returns list sections. A title is formatted on access, so only for the months on screen. */
-export const groupByMonth = (entries) =>
-  groups(entries, getMonth).map(([month, data]) => ({
-    key: month,
-    data,
-    get title() {
-      return formatMonth(month);
-    },
-  }));

@@ -3,12 +3,12 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useState } from 'react';
 
-import DeleteRecordDialog from '../../components/club/DeleteRecordDialog';
 import DocumentFormSheet from '../../components/club/documents/DocumentFormSheet';
 import DocumentViewer from '../../components/club/documents/DocumentViewer';
 import Header from '../../components/layout/Header';
 import MissingRecordScreen from '../../components/layout/MissingRecordScreen';
 import Screen from '../../components/layout/Screen';
+import DeleteRecordDialog from '../../components/modals/DeleteRecordDialog';
 import MenuButton from '../../components/modals/MenuButton';
 import IconButton from '../../components/ui/IconButton';
 import { DOCUMENT_TYPES } from '../../constants/club';

@@ -18,8 +18,8 @@ import AddButton from '../../components/ui/AddButton';
 import ChipGroup from '../../components/ui/ChipGroup';
 import { LOG_CATEGORIES } from '../../constants/garage';
 import { SCREEN_GUTTER, SPACING } from '../../constants/layout';
-import { groupByMonth } from '../../domain/garage/history';
 import { DEFAULT_LOG_CATEGORY } from '../../domain/garage/logValues';
+import { groupByMonth } from '../../domain/monthSections';
 import { useRecord } from '../../hooks/useRecords';
 import { selectCarHistory } from '../../store/garage/garageSelectors';
 

@@ -45,7 +45,7 @@ const ScannerScreen = ({ navigation }) => {
         <EmptyView
           icon={faCamera}
           title="Camera access is off"
-          message="Rostrum needs the camera to read gear labels and barcodes. Allow it in your phone’s settings, then come back."
+          message="Rostrum needs the camera to read gear labels and barcodes. Allow it in your phone's settings, then come back."
           action={{ label: 'Open settings', onPress: system.openSettings }}
         />
       );
@@ -53,7 +53,7 @@ const ScannerScreen = ({ navigation }) => {
     if (hasCameraError) {
       return (
         <ErrorView
-          title="The camera didn’t start"
+          title="The camera didn't start"
           message="Another app may be using it. Close that app and try again."
           onRetry={() => setHasCameraError(false)}
         />

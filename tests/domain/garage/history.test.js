@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import { buildHistory, buildSearchTexts, groupByMonth } from '../../../src/domain/garage/history';
+import { buildHistory, buildSearchTexts } from '../../../src/domain/garage/history';
 import { formatHistoryCsv } from '../../../src/domain/garage/historyCsv';
+import { groupByMonth } from '../../../src/domain/monthSections';
 import { buildStoredRecord, toInstant } from '../../support/storedRecord';
 
 const buildEntries = (records) =>

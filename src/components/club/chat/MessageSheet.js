@@ -6,10 +6,10 @@ import { formatLongDate, formatTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import Card from '../../cards/Card';
 import RowGroup from '../../cards/RowGroup';
+import DeleteRecordDialog from '../../modals/DeleteRecordDialog';
 import Sheet from '../../modals/Sheet';
 import ListRow from '../../ui/ListRow';
 import Text from '../../ui/Text';
-import DeleteRecordDialog from '../DeleteRecordDialog';
 
 /** Shows a message with selectable text. Its author and the admins can delete it. */
 const MessageSheet = ({ message, roster, onClose }) => {

@@ -2,7 +2,6 @@ import { faCoins } from '@fortawesome/free-solid-svg-icons/faCoins';
 import { faFilter } from '@fortawesome/free-solid-svg-icons/faFilter';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { groups } from 'd3-array';
 import { useState } from 'react';
 
 import BalanceCard from './BalanceCard';
@@ -10,8 +9,8 @@ import LedgerEntryFormSheet from './LedgerEntryFormSheet';
 import LedgerFilters from './LedgerFilters';
 import LedgerRow from './LedgerRow';
 import { buildLedgerRows, filterLedgerRows } from '../../../domain/club/ledger';
+import { groupByMonth } from '../../../domain/monthSections';
 import { useRecordsByField } from '../../../hooks/useRecords';
-import { formatMonth } from '../../../utils/dates';
 import GroupedList from '../../layout/GroupedList';
 import AddButton from '../../ui/AddButton';
 import EmptyView from '../../ui/EmptyView';
@@ -19,13 +18,6 @@ import EmptyView from '../../ui/EmptyView';
 const NO_FILTER = { year: null, category: null };
 
 const getLedgerRows = weakMapMemoize(buildLedgerRows);
-
-const buildMonthSections = (rows) =>
-  groups([...rows].reverse(), ({ entry }) => entry.date.slice(0, 7)).map(([month, data]) => ({
-    key: month,
-    title: formatMonth(month),
-    data,
-  }));
 
 const FinancesSection = ({ club, roster }) => {
   const rows = getLedgerRows(useRecordsByField('ledgerEntries', 'clubId', club.id));
@@ -69,7 +61,7 @@ const FinancesSection = ({ club, roster }) => {
     <>
       <GroupedList
         header={header}
-        sections={buildMonthSections(filteredRows)}
+        sections={groupByMonth([...filteredRows].reverse())}
         renderRow={(row) => (
           <LedgerRow
             row={row}

@@ -12,9 +12,9 @@ import DeletedRecordNotice from '../../forms/DeletedRecordNotice';
 import MoneyField from '../../forms/MoneyField';
 import SelectField from '../../forms/SelectField';
 import TextField from '../../forms/TextField';
+import DeleteRecordDialog from '../../modals/DeleteRecordDialog';
 import RecordFormSheet from '../../modals/RecordFormSheet';
 import ListRow from '../../ui/ListRow';
-import DeleteRecordDialog from '../DeleteRecordDialog';
 
 const MIN_AMOUNT = 0.01;
 

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../../constants/layout';
-import { ARTWORK_PALETTES } from '../../../constants/theme';
 import { getInitials } from '../../../domain/club/members';
+import { getPaletteForId } from '../../../domain/palettes';
 import Text from '../../ui/Text';
 
 /** The member's initials, on a color that follows from the user id. */
 const MemberAvatar = ({ member: { userId, displayName } }) => {
-  const { body } = ARTWORK_PALETTES[parseInt(userId.slice(-4), 16) % ARTWORK_PALETTES.length];
+  const { body } = getPaletteForId(userId);
 
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor: body }]}>

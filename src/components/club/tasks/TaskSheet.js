@@ -13,11 +13,11 @@ import { updateRecord } from '../../../store/records/recordThunks';
 import { formatLongDate } from '../../../utils/dates';
 import RowGroup from '../../cards/RowGroup';
 import DeletedRecordNotice from '../../forms/DeletedRecordNotice';
+import DeleteRecordDialog from '../../modals/DeleteRecordDialog';
 import Sheet from '../../modals/Sheet';
 import Badge from '../../ui/Badge';
 import ChipGroup from '../../ui/ChipGroup';
 import ListRow from '../../ui/ListRow';
-import DeleteRecordDialog from '../DeleteRecordDialog';
 
 /** Shows the current version of `initialTask`, and stays open if another device deletes it. */
 const TaskSheet = ({ initialTask, roster, today, onClose }) => {

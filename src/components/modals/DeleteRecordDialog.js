@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 
+import ConfirmDialog from './ConfirmDialog';
 import { deleteRecord } from '../../store/records/recordThunks';
-import ConfirmDialog from '../modals/ConfirmDialog';
 
 /** Asks before deleting `record` of `table`. `noun` names it: "task". */
 const DeleteRecordDialog = ({ table, record, noun, message, onDeleted, onClose }) => {
