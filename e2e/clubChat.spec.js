@@ -81,6 +81,33 @@ test('a photo reaches another member', async ({ account, member, openClub }) => 
   );
 });
 
+for (const [description, text] of [
+  ['with text', 'New paint'],
+  ['without text', ''],
+]) {
+  test(`Retry delivers a photo ${description} after a failed upload`, async ({
+    account,
+    member,
+    openClub,
+  }) => {
+    const page = await openClub(account, 'Chat');
+    const refusal = { status: 413, json: { code: 'quota_exceeded' } };
+    await page.route('**/files', (route) => route.fulfill(refusal), { times: 1 });
+    await pressButton(page, 'Add a photo');
+    await pickFiles(page, 'Choose from gallery', IMAGE_PATH);
+    await getButton(page, 'Remove photo').waitFor();
+    await sendChatMessage(page, text);
+    await expect(page.getByRole('alert')).toHaveText(/^Upload failed/);
+    await expect(getButton(page, /pending/)).toBeHidden();
+
+    await pressButton(page, 'Retry');
+
+    await expect
+      .poll(() => member.pullRecords('messages'))
+      .toMatchObject([{ photoPath: expect.stringMatching(/^files/) }]);
+  });
+}
+
 test('marks a message as sending until the connection returns', async ({ member, openClub }) => {
   const page = await openClub(member, 'Chat');
   await setOffline(page, true);

@@ -59,7 +59,7 @@ test('says why the server refused a truncated PDF', async ({ account, openClub }
   await uploadDocument(page, { ...PDF_FILE, buffer: PDF_FILE.buffer.subarray(0, 100) });
 
   await expect(page.getByRole('alert')).toHaveText(
-    "Not sent. That file is damaged and can't be opened.",
+    "Upload failed. That file is damaged and can't be opened.",
   );
   expect(await account.pullRecords('clubDocuments')).toEqual([]);
 });

@@ -40,8 +40,8 @@ test('a new club', async ({ account, openDevice }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Discard');
   await pressButton(page, 'Create your first club');
-  await fillField(page, 'Club name', 'Valley RC Club');
   await captureScreen(page, 'club-create');
+  await fillField(page, 'Club name', 'Valley RC Club');
   await pressButton(page, 'Create');
   for (const section of ['Calendar', 'Finances', 'Docs', 'Tasks', 'Chat']) {
     await openTab(page, section);
