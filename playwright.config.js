@@ -31,6 +31,8 @@ module.exports = defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
+    // Chromium treats a page that is served from disk as public, and would block its socket.
+    permissions: ['local-network-access'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
