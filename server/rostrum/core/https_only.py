@@ -1,4 +1,4 @@
-"""Refuses unencrypted requests and sends HSTS.
+"""Refuses unencrypted requests and adds the security headers.
 
 A redirect would let a misconfigured client keep sending its tokens in cleartext first.
 """
@@ -10,7 +10,11 @@ from starlette.websockets import WebSocketClose
 
 from rostrum.core.error_handlers import build_error_response
 
-HSTS_POLICY = "max-age=63072000; includeSubDomains"
+SECURITY_HEADERS = {
+    "Strict-Transport-Security": "max-age=63072000; includeSubDomains",
+    # A phone's HTTP cache would keep records on disk after a sign-out.
+    "Cache-Control": "no-store",
+}
 # A load balancer probes the process directly, without TLS.
 HEALTH_PATH = "/health"
 
@@ -20,9 +24,9 @@ class HttpsOnlyMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_hsts(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message)["Strict-Transport-Security"] = HSTS_POLICY
+                MutableHeaders(scope=message).update(SECURITY_HEADERS)
             await send(message)
 
         scheme = scope.get("scheme")
@@ -32,4 +36,4 @@ class HttpsOnlyMiddleware:
         elif scheme == "ws":
             await WebSocketClose(status.WS_1008_POLICY_VIOLATION)(scope, receive, send)
         else:
-            await self.app(scope, receive, send_with_hsts if scheme == "https" else send)
+            await self.app(scope, receive, send_with_headers if scheme == "https" else send)

@@ -42,6 +42,10 @@ def test_https_response_has_hsts(client, path):
     assert policy == "max-age=63072000; includeSubDomains"
 
 
+def test_https_response_forbids_caching(client):
+    assert client.get("/sync/pull").headers["cache-control"] == "no-store"
+
+
 @pytest.mark.parametrize(
     ("peer_address", "expected_status"), [(PROXY_ADDRESS, 200), (OTHER_ADDRESS, 403)]
 )
