@@ -1,5 +1,11 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+
+// On iOS, NetInfo would otherwise request a Google URL every minute to test reachability.
+configureNetInfo({ reachabilityShouldRun: () => false });
 
 const connectivity = {
   /** Calls `listener` when the network changes or the app returns to the foreground. */

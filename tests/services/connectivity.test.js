@@ -1,22 +1,26 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 
 import connectivity from '../../src/services/connectivity';
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+const WIFI = {
+  type: 'wifi',
+  isConnected: true,
+  isInternetReachable: true,
+  details: { strength: 80 },
+};
 
-const WIFI = { type: 'wifi', isInternetReachable: true, details: { strength: 80 } };
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(WIFI);
+
+const emitNetworkState = (state) =>
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
 
 const subscribeOnWifi = () => {
   const listener = jest.fn();
   const unsubscribe = connectivity.subscribe(listener);
-  const [emitNetworkState] = addNetworkListener.mock.lastCall;
   const [, emitAppState] = AppState.addEventListener.mock.lastCall;
   emitNetworkState(WIFI);
   listener.mockClear();
-  return { listener, unsubscribe, emitNetworkState, emitAppState };
+  return { listener, unsubscribe, emitAppState };
 };
 
 test.each([
@@ -24,11 +28,20 @@ test.each([
   ['reachability', { isInternetReachable: false }, 1],
   ['signal strength', { details: { strength: 20 } }, 0],
 ])('a change of %s to %j calls the listener %i times', (_, change, expectedCallCount) => {
-  const { listener, emitNetworkState } = subscribeOnWifi();
+  const { listener } = subscribeOnWifi();
 
   emitNetworkState({ ...WIFI, ...change });
 
   expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('sends no reachability request for a state from iOS, which lacks isInternetReachable', () => {
+  const fetch = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status: 204 });
+  subscribeOnWifi();
+
+  emitNetworkState({ type: 'cellular', isConnected: true });
+
+  expect(fetch).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -43,10 +56,11 @@ test.each([
 });
 
 test('removes both subscriptions', () => {
-  const { unsubscribe } = subscribeOnWifi();
+  const { listener, unsubscribe } = subscribeOnWifi();
 
   unsubscribe();
+  emitNetworkState({ ...WIFI, type: 'cellular' });
 
-  expect(addNetworkListener.mock.results.at(-1).value).toHaveBeenCalled();
+  expect(listener).not.toHaveBeenCalled();
   expect(AppState.addEventListener.mock.results.at(-1).value.remove).toHaveBeenCalled();
 });
