@@ -4,10 +4,20 @@ import { Share } from 'react-native';
 
 import { buildDownloadError } from './downloadError';
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%\s]+/g;
+// Includes ^, [ and ], which expo-file-system leaves unescaped and Android rejects in a URI.
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%^[\]\s]+/g;
+// A file name holds 255 bytes, and a character takes up to 4.
+const MAX_FILE_STEM_LENGTH = 60;
+// On Android, expo-asset copies the app's fonts to the cache directory and loads them from there.
+const BUNDLED_ASSET_PREFIX = 'ExponentAsset-';
 
-const getCacheFile = (fileName) =>
-  new File(Paths.cache, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
+/** `fileName` has an extension. */
+const getCacheFile = (fileName) => {
+  const safeName = fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-');
+  const extensionIndex = safeName.lastIndexOf('.');
+  const stem = [...safeName.slice(0, extensionIndex)].slice(0, MAX_FILE_STEM_LENGTH).join('');
+  return new File(Paths.cache, stem + safeName.slice(extensionIndex));
+};
 
 const sharing = {
   shareText: (message) => Share.share({ message }),
@@ -41,7 +51,8 @@ const sharing = {
 
   /** Deletes the shared and picked files. Entries that the system protects are skipped. */
   clearCache: async () => {
-    await Promise.allSettled(Paths.cache.list().map(async (entry) => entry.delete()));
+    const entries = Paths.cache.list().filter(({ name }) => !name.startsWith(BUNDLED_ASSET_PREFIX));
+    await Promise.allSettled(entries.map(async (entry) => entry.delete()));
   },
 };
 

@@ -21,6 +21,8 @@ const failDownload = (message) =>
     throw new Error(message);
   });
 
+afterEach(() => Paths.cache.list().forEach((entry) => entry.delete()));
+
 test('shares text with the system sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
 
@@ -48,10 +50,19 @@ test('shares a copy of a stored file under the given name', async () => {
   expect(await getSharedFile().text()).toBe('%PDF');
 });
 
-test('replaces reserved characters in a file name', async () => {
-  await sharing.shareFile({ fileName: '1/8 Final: A?.csv', content: '' });
+test.each([
+  ['1/8 Final: A?.csv', '1-8-Final-A-.csv'],
+  ['Rules [v1.2]^.pdf', 'Rules-v1.2-.pdf'],
+])('replaces the reserved characters in %s', async (fileName, expectedName) => {
+  await sharing.shareFile({ fileName, content: '' });
 
-  expect(getSharedFile().name).toBe('1-8-Final-A-.csv');
+  expect(getSharedFile().name).toBe(expectedName);
+});
+
+test('shortens a long file name and keeps its extension', async () => {
+  await sharing.shareFile({ fileName: `${'🏁'.repeat(120)}.pdf`, content: '' });
+
+  expect(getSharedFile().name).toBe(`${'🏁'.repeat(60)}.pdf`);
 });
 
 test('shares a downloaded file', async () => {
@@ -93,4 +104,13 @@ test('clears shared and picked files from the cache directory', async () => {
   await sharing.clearCache();
 
   expect(Paths.cache.list()).toEqual([]);
+});
+
+test('keeps the bundled fonts in the cache directory', async () => {
+  const font = new File(Paths.cache, 'ExponentAsset-0a1b2c.ttf');
+  font.write('font');
+
+  await sharing.clearCache();
+
+  expect(font.exists).toBe(true);
 });
