@@ -1,10 +1,9 @@
-import { useImperativeHandle, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import FieldFrame from './FieldFrame';
+import useParsedField from './useParsedField';
 import { SPACING } from '../../constants/layout';
-import { useFocusOrder } from '../../contexts/FocusOrderContext';
 import { formatLapTimeInput, parseLapTimeInput } from '../../domain/lapImport/lapTimeInput';
 import TextInput from '../ui/TextInput';
 
@@ -13,22 +12,12 @@ import TextInput from '../ui/TextInput';
  * keypad has no colon. `limits.minimum` replaces the shortest lap; `inputProps` go to the seconds.
  */
 const LapTimeField = ({ name, label, hint, limits, requiredMessage, validate, ...inputProps }) => {
-  const { inputRef, focusNextInput } = useFocusOrder();
-  const {
-    field: { ref: formRef, value = null, onChange, onBlur },
-    fieldState: { error },
-  } = useController({
+  const { value, error, onChange, onBlur, inputRef, focusNextInput } = useParsedField({
     name,
-    defaultValue: null,
-    rules: {
-      required: requiredMessage,
-      validate: (fieldValue, values) => fieldValue?.errorMessage ?? validate?.(fieldValue, values),
-    },
+    requiredMessage,
+    validate,
   });
   const [texts, setTexts] = useState(() => formatLapTimeInput(value));
-
-  const focusSeconds = () => inputRef.current?.focus();
-  useImperativeHandle(formRef, () => ({ focus: focusSeconds }));
 
   const updateTexts = (changedTexts) => {
     const newTexts = { ...texts, ...changedTexts };
@@ -51,7 +40,7 @@ const LapTimeField = ({ name, label, hint, limits, requiredMessage, validate, ..
           hasError={Boolean(error)}
           style={styles.minutes}
           onChangeText={(minutes) => updateTexts({ minutes })}
-          onSubmitEditing={focusSeconds}
+          onSubmitEditing={() => inputRef.current.focus()}
         />
         <TextInput
           ref={inputRef}

@@ -1,8 +1,7 @@
-import { useImperativeHandle, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useState } from 'react';
 
 import FieldFrame from './FieldFrame';
-import { useFocusOrder } from '../../contexts/FocusOrderContext';
+import useParsedField from './useParsedField';
 import TextInput from '../ui/TextInput';
 
 const getDisplayedText = (value, typedInput, formatValue) => {
@@ -28,22 +27,17 @@ const ParsedField = ({
   validate,
   ...inputProps
 }) => {
-  const { inputRef, focusNextInput } = useFocusOrder();
-  const {
-    field: { ref: formRef, value = null, onChange, onBlur },
-    fieldState: { error },
-  } = useController({
+  const { value, error, onChange, onBlur, inputRef, focusNextInput } = useParsedField({
     name,
-    defaultValue: null,
-    rules: {
-      required: requiredMessage,
-      validate: (fieldValue, values) => fieldValue?.errorMessage ?? validate?.(fieldValue, values),
-    },
+    requiredMessage,
+    validate,
   });
   const [typedInput, setTypedInput] = useState(null);
 
-  // Lets the form focus the first invalid field.
-  useImperativeHandle(formRef, () => ({ focus: () => inputRef.current?.focus() }));
+  // iOS scrolls the form to a multiline input behind the keyboard only if the input cannot scroll.
+  const keyboardProps = inputProps.multiline
+    ? { scrollEnabled: false }
+    : { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextInput };
 
   const handleChangeText = (newText) => {
     const result = newText.trim() === '' ? { value: null } : parseText(newText);
@@ -59,11 +53,7 @@ const ParsedField = ({
         aria-label={label}
         value={getDisplayedText(value, typedInput, formatValue)}
         hasError={Boolean(error)}
-        {...(!inputProps.multiline && {
-          enterKeyHint: 'next',
-          submitBehavior: 'submit',
-          onSubmitEditing: focusNextInput,
-        })}
+        {...keyboardProps}
         onChangeText={handleChangeText}
         onBlur={onBlur}
         {...inputProps}

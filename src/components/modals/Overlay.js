@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 
@@ -28,6 +29,11 @@ const Overlay = ({
 }) => {
   const { colors } = useTheme();
   const isTopmost = useOverlayRegistration(isVisible);
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Portal>

@@ -1,6 +1,6 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useLayoutEffect, useState } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Overlay from './Overlay';
@@ -15,10 +15,6 @@ const Sheet = ({ title, subtitle, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(true);
   const dismissSheet = () => setIsVisible(false);
-
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
     <Overlay
