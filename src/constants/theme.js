@@ -14,7 +14,7 @@ const SHARED_COLORS = {
   brandRaised: '#1F4A45',
   black: '#000000',
   white: '#FFFFFF',
-  scrim: 'rgba(6, 12, 11, 0.55)',
+  scrim: 'rgba(6, 12, 11, 0.6)',
   scrimStrong: 'rgba(6, 12, 11, 0.88)',
   scrimClear: 'rgba(6, 12, 11, 0)',
 };

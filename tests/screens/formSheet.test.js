@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { advanceTime, fillField, pressButton, renderSignedInApp } from '../support/renderApp';
 
@@ -28,6 +29,16 @@ test('shows an error beside an invalid field and keeps the other input', async (
   expect(screen.getByLabelText('Make and model')).toHaveDisplayValue('Kyosho MP10');
 });
 
+test('announces the error of a field to a screen reader', async () => {
+  await openCarForm();
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Give the car a name.',
+  );
+});
+
 test('adds one record when Save is pressed twice', async () => {
   const { account } = await openCarForm();
   await fillField('Name', 'Buggy 8');
@@ -49,6 +60,16 @@ test('asks before discarding edits', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('closes the keyboard, which would cover the buttons of the discard dialog', async () => {
+  await openCarForm();
+  await fillField('Name', 'Buggy 8');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Cancel');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('closes an unedited form without asking', async () => {

@@ -1,8 +1,9 @@
 import { Snackbar } from 'react-native-paper';
 
-import { RADIUS } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
 import { useCurrentToast, useShowToast } from '../../contexts/ToastContext';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import Text from '../ui/Text';
 
@@ -12,14 +13,22 @@ const Toast = () => {
   const styles = useThemedStyles(buildStyles);
   const toast = useCurrentToast();
   const showToast = useShowToast();
+  useAnnouncement(toast?.message);
   if (!toast) return null;
 
   return (
     <Snackbar
       key={toast.message}
       visible
+      accessibilityLiveRegion="none"
       duration={DURATION_MS}
-      action={toast.action && { ...toast.action, labelStyle: styles.actionLabel }}
+      action={
+        toast.action && {
+          ...toast.action,
+          contentStyle: styles.action,
+          labelStyle: styles.actionLabel,
+        }
+      }
       wrapperStyle={styles.wrapper}
       style={styles.toast}
       onDismiss={() => showToast(null)}
@@ -33,6 +42,7 @@ const buildStyles = ({ colors }) => ({
   // Clears the tab bar or a footer, and the add button above it.
   wrapper: { bottom: 132 },
   toast: { borderRadius: RADIUS.button, backgroundColor: colors.brandRaised },
+  action: { minHeight: MIN_TOUCH_SIZE },
   actionLabel: { ...TEXT_STYLES.bodyStrong, color: colors.highlight },
 });
 
