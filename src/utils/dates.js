@@ -28,7 +28,7 @@ export const formatLongDate = createDateFormatter({
 export const formatMonth = createDateFormatter({ month: 'long', year: 'numeric' });
 export const formatTime = createDateFormatter({ hour: 'numeric', minute: '2-digit' });
 
-const formatDayOfYear = createDateFormatter({ day: 'numeric', month: 'short' });
+export const formatDayOfYear = createDateFormatter({ day: 'numeric', month: 'short' });
 const formatDayWithYear = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 /** Formats a date or an instant as "May 8", with the year unless it is the current one. */
