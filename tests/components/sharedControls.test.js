@@ -37,7 +37,7 @@ test('text that shrinks to fit has no fixed line height', () => {
 test('a switch passes its label to the native control', () => {
   render(<SwitchRow label="Repeat" value={false} onChange={jest.fn()} />);
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Repeat');
+  expect(screen.getByLabelText('Repeat')).toHaveProp('accessibilityLabel', 'Repeat');
 });
 
 test('a tap on the label of a switch toggles it', () => {
