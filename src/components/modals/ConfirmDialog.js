@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Overlay from './Overlay';
 import { RADIUS, SPACING } from '../../constants/layout';
+import { FLOATING_SHADOW } from '../../constants/theme';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import Card from '../cards/Card';
 import Button from '../ui/Button';
@@ -58,7 +59,12 @@ const ConfirmDialog = ({
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'center' },
-  dialog: { margin: SPACING.xl, padding: 20, borderRadius: RADIUS.photoCard },
+  dialog: {
+    margin: SPACING.xl,
+    padding: 20,
+    borderRadius: RADIUS.photoCard,
+    boxShadow: FLOATING_SHADOW,
+  },
   buttons: { gap: SPACING.sm, marginTop: SPACING.sm },
 });
 
