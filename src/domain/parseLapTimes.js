@@ -41,7 +41,7 @@ const readSourceRuns = (lines) => {
 };
 
 /**
- * @typedef {object} Run
+ * @typedef {object} ImportedRun
  * @property {string|null} label The driver or session, when the source names one.
  * @property {number[]} lapTimesMs The first may be under 2 seconds, as after a grid start.
  * @property {number|null} firstCrossingMs Null unless the source marks it.
@@ -52,7 +52,7 @@ const readSourceRuns = (lines) => {
 /**
  * Reads typed, pasted or exported lap times.
  *
- * @returns {Run[]} At least one run, each with at least one lap.
+ * @returns {ImportedRun[]} At least one run, each with at least one lap.
  * @throws {CodedError} With the `lineNumber` and `value` at fault, where there is one.
  */
 export const parseLapTimes = (text) => {

@@ -1,5 +1,5 @@
 // Tells lap times from running totals where no heading does.
-import { min, pairs, quantileSorted, range, sort } from 'd3-array';
+import { min, pairs, quantileSorted, range, sort, sum } from 'd3-array';
 
 import { MIN_LAP_MS } from './limits';
 import { createLineError } from './sourceText';
@@ -11,6 +11,7 @@ const MAX_COLUMN_COUNT = 6;
 const CONCLUSIVE_STEP_COUNT = 4;
 const MIN_STEP_RATIO = 0.6;
 const MAX_FIRST_TIME_RATIO = 2;
+const MIN_SUMMED_LAP_COUNT = 3;
 
 const areCumulative = (timesMs) => {
   const stepsMs = pairs(timesMs, (previousMs, ms) => ms - previousMs);
@@ -27,6 +28,16 @@ const areCumulative = (timesMs) => {
 /** Throws when each of `laps` is about one lap longer than the one before it. */
 export const rejectCumulativeTimes = (laps) => {
   if (areCumulative(laps.map((lap) => lap.ms))) throw createLineError('cumulative_times', laps[1]);
+};
+
+/** Throws when the last of `laps` is the sum of the others. Whole seconds can add up by chance. */
+export const rejectUnlabeledTotal = (laps) => {
+  if (laps.length <= MIN_SUMMED_LAP_COUNT) return;
+  const lastLap = laps[laps.length - 1];
+  const isSum = lastLap.ms === sum(laps.slice(0, -1), ({ ms }) => ms);
+  if (isSum && lastLap.lapNumber === undefined && lastLap.ms % 1000 !== 0) {
+    throw createLineError('unlabeled_total', lastLap);
+  }
 };
 
 const isRunningTotal = (rows, lapIndex, totalIndex) =>

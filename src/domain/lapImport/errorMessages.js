@@ -29,13 +29,16 @@ const MESSAGE_BUILDERS = {
     `Lap ${lapNumber} follows lap ${previousLapNumber}. Add any missing laps, or correct the number.`,
   cumulative_times: ({ value }) =>
     `${value} looks like a running total. Use each lap's own time. If these are lap times, put “Lap times” above them.`,
+  unlabeled_total: ({ value }) =>
+    `${value} is the total of the laps before it. Remove it, or give it a lap number if it is a lap.`,
   summary_figure: ({ value }) =>
     `${value} looks like a total, a best or an average. Remove it, or its label if it is a lap.`,
   result_table: () =>
     "This is a result table, which has totals and best laps but no single laps. Open the driver's laps and copy those.",
   ambiguous_column: ({ value }) =>
     `${value} doesn't show which column has the laps. Name exactly one column “Lap time”.`,
-  missing_lap_number: ({ value }) => `${value} has no lap number. Add one, or remove the row.`,
+  missing_lap_number: ({ value }) =>
+    `${value} has no lap number. Number it like the other laps, or remove it.`,
   extra_cells: ({ value }) =>
     `${value} has more columns than the heading row. Write decimals with a point, or save the file with semicolons.`,
   unbalanced_quotes: ({ value }) => `${value} has a stray quotation mark. Remove it.`,

@@ -20,7 +20,7 @@ const getPlanErrorMessage = ({ laps, newLaps, canStartFromGrid }) => {
 /**
  * Computes what a session holds once `run` is added. The preview shows this, and Save writes it.
  *
- * @param {import('../parseLapTimes').Run} run
+ * @param {import('../parseLapTimes').ImportedRun} run
  * @param {object} target The session's `sessionType`, first crossing and `laps` so far.
  * @param {boolean|null} gridStartChoice Null until the driver sets the switch.
  */

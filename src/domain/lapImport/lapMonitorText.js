@@ -1,11 +1,12 @@
 // The text that LapMonitor shares: a result table, then per driver "Driver A:" and lines of
 // "Lap 1: <lap time> <total time>". Lap 0 is the first crossing and has only the total.
+import { readLabeledLines } from './labeledLines';
 import { matchLine, readLap } from './sourceText';
 
 const RESULT_HEADER = /^driver\s*\|\s*laps\s*\|/i;
 const FIRST_CROSSING_LINE = /^lap\s+0:\s+(\S+)$/i;
 const LAP_LINE = /^lap\s+(\d+):\s+(\S+)\s+\S+$/i;
-const LAP_LABEL = /^lap\s+\d/i;
+const DRIVER_LINE = /^(.*):$/;
 
 const readLapLine = (line) => {
   const firstCrossingMatch = FIRST_CROSSING_LINE.exec(line.text.trim());
@@ -22,11 +23,5 @@ export const readLapMonitorText = (lines) => {
     hasLine(LAP_LINE) && (hasLine(RESULT_HEADER) || hasLine(FIRST_CROSSING_LINE));
   if (!isLapMonitorText) return null;
 
-  const runs = [{ laps: [] }];
-  for (const line of lines) {
-    const text = line.text.trim();
-    if (LAP_LABEL.test(text)) runs[runs.length - 1].laps.push(readLapLine(line));
-    else if (text.endsWith(':')) runs.push({ label: text.slice(0, -1), laps: [] });
-  }
-  return runs;
+  return readLabeledLines(lines, { readLapLine, driverPattern: DRIVER_LINE });
 };

@@ -1,6 +1,7 @@
 // A copied MyRCM report: a result table, then lap tables with a column per driver, ten to a table.
 // A cell is "(<position>) <lap time>", and is empty once the driver has finished.
 import { createLineError, readLap } from './sourceText';
+import { containsOnlyTimes } from './timeText';
 
 const TABLE_HEADER = /^\s*#\s?(nr|laps?)\b/i;
 const NUMBERED_ROW = /^\s*\d+\s/;
@@ -45,6 +46,8 @@ export const readMyRcmReport = (lines) => {
       tables.push(runs);
     } else if ((runs.length > 0 ? NUMBERED_ROW : LAP_ROW).test(line.text)) {
       addRowLaps(line, runs);
+    } else if (runs.length > 0 && containsOnlyTimes(line.text.trim())) {
+      throw createLineError('unmatched_drivers', { lineNumber: line.lineNumber, value: line.text });
     } else {
       runs = [];
     }

@@ -1,5 +1,5 @@
 // Lap times as people type them. A title starts a run, and summary lines are skipped.
-import { findLapColumnIndex, rejectCumulativeTimes } from './cumulativeTimes';
+import { findLapColumnIndex, rejectCumulativeTimes, rejectUnlabeledTotal } from './cumulativeTimes';
 import { isCumulativeHeading, isLapTimeHeading, normalizeHeading } from './headings';
 import { readPlainListLine } from './plainListLine';
 import {
@@ -13,6 +13,7 @@ import { containsTime } from './timeText';
 const BLANK_OR_RULE = /^[\s,;|"'=_*`:–—-]*$/;
 // "14 laps", "Laps: 14" or "14/5:01.053".
 const RESULT_LINE = /^(\d{1,4} laps?\b|laps:? \d{1,4}$|\d{1,4}\/\d{1,3}:\d\d)/i;
+const TIME_LIST = /[.,]\d{1,3}s?[\s,;]{1,9}[\d:]{1,6}[.,]\d/;
 const LABEL_WITHOUT_FIGURE = /^(top \d{1,2}|best \d consec)?\D*$/i;
 // What people and spreadsheets write where a time is missing.
 const PLACEHOLDER = /^(n\/?a|nan|null|-?inf(inity)?|dn[fs]|#[a-z]\S*|\?+)$/i;
@@ -23,7 +24,8 @@ const TITLE_NUMBERS =
 const COLUMN_SEPARATOR = /[\t;,|]/;
 
 const isSummaryLine = (text) =>
-  RESULT_LINE.test(text) || (isSummaryLabel(text) && !LABEL_WITHOUT_FIGURE.test(text));
+  (RESULT_LINE.test(text) && !TIME_LIST.test(text)) ||
+  (isSummaryLabel(text) && !LABEL_WITHOUT_FIGURE.test(text));
 
 const isTitleLine = (text) => {
   const remainder = text.replace(TITLE_NUMBERS, '');
@@ -88,6 +90,7 @@ const readBlockLaps = ({ title, rows: sourceRows }) => {
   const laps = rows.flat();
   rejectStrayLapNumbers(laps);
   rejectAttachedLapNumbers(laps);
+  rejectUnlabeledTotal(laps);
   if (!isLapTimeTitle(title)) rejectCumulativeTimes(laps);
   return laps;
 };

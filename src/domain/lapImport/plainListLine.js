@@ -9,6 +9,8 @@ const NAMED_LAP_NUMBER = /(?:\blap ?#?|\bl|#) ?(\d{1,6})(?:[.,]?(?: |$)|[:)=])/g
 const PUNCTUATED_LAP_NUMBER = /(^| )\(?(\d{1,6})(?:\)|[.:](?= ))/g;
 const LAP_NUMBER_TOKEN = /^#\d+$/;
 const MINUTES_UNIT = /(\d) ?(?:min|m|['’′]) ?(?=\d)/gi;
+// 20"15 is 20.15 seconds.
+const SECONDS_MARK = /(\d)(?:["”″]|''|’’)(?=\d)/g;
 const SECONDS_UNIT = /(\d) ?(?:seconds?|secs?|s)\b/gi;
 const SEPARATOR = /^[-–—=:]?$/;
 
@@ -27,6 +29,7 @@ const splitAtCommas = (word, lineNumber) => {
 
 const splitTokens = ({ lineNumber, text }) =>
   text
+    .replace(SECONDS_MARK, '$1.')
     .replace(/[\s;|"]+/g, ' ')
     .trim()
     .replace(LINE_PREFIX, '')

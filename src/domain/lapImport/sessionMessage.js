@@ -1,7 +1,8 @@
 // A session that Rostrum shared as text: a title, the figures, then "Lap 2: 19.214 (best)".
+import { readLabeledLines } from './labeledLines';
 import { matchLine, readLap } from './sourceText';
 
-const LAP_LABEL = /^\s*(lap \d|start:)/i;
+const LAP_LABEL = /^(lap \d|start:)/i;
 const LAP_LINE = /^(?:lap (\d+)|start): (\S+)(?: \((best|excluded|from the grid)\))?$/i;
 
 const readLapLine = (line) => {
@@ -17,5 +18,5 @@ export const readSessionMessage = (lines) => {
   const hasNote = ({ text }) => Boolean(LAP_LINE.exec(text.trim())?.[3]);
   if (!lines.some(hasNote)) return null;
 
-  return [{ laps: lines.filter(({ text }) => LAP_LABEL.test(text)).map(readLapLine) }];
+  return readLabeledLines(lines, { readLapLine, lapPattern: LAP_LABEL });
 };

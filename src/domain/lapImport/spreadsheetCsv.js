@@ -1,5 +1,5 @@
 // Any delimited table with a lap time column.
-import { rejectCumulativeTimes } from './cumulativeTimes';
+import { rejectCumulativeTimes, rejectUnlabeledTotal } from './cumulativeTimes';
 import { isLapTimeHeading } from './headings';
 import { findTableHeader } from './tableHeader';
 import { readTableRuns } from './tableRuns';
@@ -9,6 +9,7 @@ export const readSpreadsheetCsv = (lines) => {
   if (!header) return null;
 
   const runs = readTableRuns(lines, header);
+  runs.forEach(({ laps }) => rejectUnlabeledTotal(laps));
   if (!isLapTimeHeading(header.headings[header.timeIndex])) {
     runs.forEach(({ laps }) => rejectCumulativeTimes(laps));
   }

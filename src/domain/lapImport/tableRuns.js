@@ -56,6 +56,9 @@ const readRow = ({ lineNumber, cells }, { delimiter, headings, timeIndex }, lapN
   return lap;
 };
 
+/** Labels that differ only in letter case, Unicode form or a final period have the same key. */
+const getLabelKey = (label) => label.normalize('NFKC').toLowerCase().replace(/\.$/, '');
+
 /** A row that sums every column also has a lap number, and its label where the driver would be. */
 const isTotalRow = ({ label, laps }) =>
   isSummaryLabel(label) && laps.length === 1 && laps[0].lapNumber > 1;
@@ -86,7 +89,10 @@ export const readTableRuns = (lines, header) => {
     isRunNameHeading(heading) ? index : [],
   );
   const getLabel = ({ cells }) => joinDetails(...nameIndexes.map((index) => cells[index]));
-  return groups(laps, getLabel)
-    .map(([label, runLaps]) => ({ label, laps: runLaps }))
+  const labels = laps.map(getLabel);
+  // Normalizing is slow on Hermes, so it is done once per distinct label.
+  const keysByLabel = new Map([...new Set(labels)].map((label) => [label, getLabelKey(label)]));
+  return groups(laps, (_, index) => keysByLabel.get(labels[index]))
+    .map(([, runLaps]) => ({ label: getLabel(runLaps[0]), laps: runLaps }))
     .filter((run) => !isTotalRow(run));
 };

@@ -8,6 +8,8 @@ export const isIntegerText = (text) => /^\d+$/.test(text);
 /** Returns whether `text` contains a number with decimals or minutes. */
 export const containsTime = (text) => /\d[.,:]\d/.test(text);
 
+export const containsOnlyTimes = (text) => /^\d[\d\s.,:;s]*$/.test(text);
+
 /**
  * Converts "20.15", "20,15", "20.15s", "1:9.178" or "0:00:39.135" to milliseconds, and any other
  * text to null. The result is fractional when `text` is more precise than a millisecond.

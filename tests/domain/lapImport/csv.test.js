@@ -35,6 +35,10 @@ describe('spreadsheet', () => {
     ]);
   });
 
+  test.each(['SAM', 'Sam.', 'Ｓａｍ'])('reads the drivers Sam and %s as one', (name) => {
+    expect(getLapTimes(`Driver,Lap,Time\nSam,1,20.15\n${name},2,19.8`)).toEqual([[20150, 19800]]);
+  });
+
   test('skips a total row that also sums the lap numbers', () => {
     const text = 'Driver,Lap,Time\nSam,1,20.15\nSam,2,19.8\nTotal,3,39.95';
 
@@ -56,6 +60,7 @@ describe('spreadsheet', () => {
     ['Lap,Time,Note\n1,20.15,"loose\n2,19.8,', 'unbalanced_quotes', 2],
     ['Lap,Time\n1,20.15\n2,39.95\n3,61.25', 'cumulative_times', 3],
     ['Lap,Total time\n1,20.15\n2,39.95', 'cumulative_times', 2],
+    ['Lap time,Note\n20.15,\n19.8,\n21.3,\n61.25,', 'unlabeled_total', 5],
     ['Lap,Speed\n1,22.9\n2,23.4', 'ambiguous_column', 1],
     ['Lap time,Lap time\n20.15,21.4', 'ambiguous_column', 1],
     ['Driver,Laps,Time,Best lap\nSam,14,5:01.053,19.8', 'result_table', 1],

@@ -22,6 +22,8 @@ test.each([
   ['1:9.178', 69178],
   ['1m 02.48s', 62480],
   ["1'02.48", 62480],
+  ['20"15', 20150],
+  ['1’02”48', 62480],
   ['0:01:02,480', 62480],
   ['2.0', 2000],
   ['60:00', 3600000],
@@ -74,6 +76,7 @@ test.each([
 test.each([
   'Best: 19.8\n20.15\n19.8\nAverage 19.975\nTotal 39.95',
   '2 laps\n20.15\n19.8',
+  '2 laps in 39.95, best 19.8\n20.15\n19.8',
   'Laps: 2\n20.15\n19.8',
   '2/0:39.950\n20.15\n19.8',
   'Qualifier 2\n1/10 Buggy 08.05.2027 10:05\n-----\n20.15\n19.8',
@@ -84,6 +87,10 @@ test.each([
 
 test('reads consecutive whole seconds as laps', () => {
   expect(getLapTimes('20 21 22 60')).toEqual([[20000, 21000, 22000, 60000]]);
+});
+
+test('reads whole seconds that equal the sum of the earlier laps as a lap', () => {
+  expect(getLapTimes('20.0 20.0 20.0 60.0')).toEqual([[20000, 20000, 20000, 60000]]);
 });
 
 test('keeps a first lap under 2 seconds for the grid start switch', () => {
@@ -128,6 +135,8 @@ test.each([
   ['Lap 1: 20.15\nLap 2:', 'missing_time', 2, 'Lap 2:'],
   ['20.15\n39.95\n1:01.25', 'cumulative_times', 2, '39.95'],
   ['Total time\n20.15\n39.95', 'cumulative_times', 2, '20.15'],
+  ['20.15\n19.8\n21.3\n61.25', 'unlabeled_total', 4, '61.25'],
+  ['4 laps: 20.15 19.8\n21.3 22.0', 'unreadable_time', 1, 'laps:'],
   ['Best lap\n19.8', 'summary_figure', 2, '19.8'],
   ['Top 5\n19.8', 'summary_figure', 2, '19.8'],
 ])('rejects %j as %s', (text, code, lineNumber, value) => {

@@ -21,16 +21,18 @@ const FRAGMENTS = [
   'Transponder,Date,Start time,Lap,Laptime\n',
 ];
 
-const withJunk = (arbitrary) => fc.oneof({ arbitrary, weight: 5 }, fc.jsonValue({ maxDepth: 1 }));
-const listOf = (fields) => withJunk(fc.array(withJunk(fc.record(fields)), { maxLength: 3 }));
+const mixWithInvalidValues = (arbitrary) =>
+  fc.oneof({ arbitrary, weight: 5 }, fc.jsonValue({ maxDepth: 1 }));
+const buildListArbitrary = (fields) =>
+  mixWithInvalidValues(fc.array(mixWithInvalidValues(fc.record(fields)), { maxLength: 3 }));
 
-const lapMonitorText = listOf({
+const lapMonitorText = buildListArbitrary({
   name: fc.jsonValue({ maxDepth: 1 }),
-  drivers: listOf({
-    laps: listOf({
+  drivers: buildListArbitrary({
+    laps: buildListArbitrary({
       kind: fc.constantFrom('initial', 'normal', 'ignored'),
-      duration: withJunk(fc.nat(5000)),
-      endTimestamp: withJunk(fc.nat(5000)),
+      duration: mixWithInvalidValues(fc.nat(5000)),
+      endTimestamp: mixWithInvalidValues(fc.nat(5000)),
     }),
   }),
 }).map((races) =>

@@ -185,3 +185,12 @@ test('reads a session that Rostrum shared as text', () => {
     { lapTimesMs: [20150, 19800, 25000], firstCrossingMs: 1400, exclusions: [null, null, true] },
   ]);
 });
+
+test.each([
+  ['LiveRC', 'Num Laps\t1\nLap 1: 20.15', 'missing_lap_number'],
+  ['LapMonitor', 'Lap 0: 0:03.20\nLap 1: 0:20.15 0:23.35', 'missing_lap_number'],
+  ['Rostrum', 'Lap 1: 20.150\nLap 2: 19.800 (best)', 'missing_lap_number'],
+  ['MyRCM', '#Nr.\tSam\n1\t(1) 20.150', 'unmatched_drivers'],
+])('reports a time that was typed below the laps from %s', (_, text, code) => {
+  expect(getImportError(`${text}\n21.3`)).toMatchObject({ code, lineNumber: 3, value: '21.3' });
+});
