@@ -3,24 +3,19 @@ import {
   fillField,
   getButton,
   getField,
-  openTab,
   pressButton,
   readSharedFile,
   setOffline,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { openAddLaps, openLapFile, pasteLapText, saveLaps } from './support/lapImport';
+import { openPractice } from './support/racing';
 
 const LAP_TIMES = '20.412\n19.688\n19.214\n21.904\n19.377';
 const FIGURES = ['Best lap: 19.214', 'Average: 20.119', 'Consistency: 95.12%'];
 
 const expectFigures = async (page) => {
   for (const figure of FIGURES) await expect(getButton(page, figure)).toBeVisible();
-};
-
-const openPractice = async (page) => {
-  await openTab(page, 'Racing');
-  await pressButton(page, /^Practice/);
 };
 
 const enterRunOffline = async (page) => {
@@ -77,7 +72,7 @@ test('a pasted report saves the chosen driver, with lap 1 from the grid', async 
 
   await saveLaps(page);
 
-  await expect(page.getByLabel('Laps / time: 2/0:21.650')).toBeVisible();
+  await expect(getButton(page, 'Laps / time: 2/0:21.650')).toBeVisible();
   await expect(getButton(page, 'Best lap: 20.150')).toBeVisible();
 });
 

@@ -5,7 +5,14 @@ import { buildLapRecords, buildRecord } from '../../dev/recordFactory';
 import { STARTER_CHECKLISTS } from '../../src/constants/starterChecklists';
 import { chooseOption, fillField, getButton, openTab, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
-import { getRelativeDate, installClock, selectOption, stopTimer, tapLaps } from '../support/racing';
+import {
+  getRelativeDate,
+  installClock,
+  selectOption,
+  startQuickPractice,
+  stopTimer,
+  tapLaps,
+} from '../support/racing';
 
 const LONG_TEXT = 'Regional Off-Road Championship, round 4 of the winter series';
 
@@ -163,6 +170,22 @@ test('timer in an event', async ({ account, openDevice }) => {
   await captureScreen(page, 'timer-result');
   await getButton(secondPage, 'Open the analysis').waitFor();
   await captureScreen(secondPage, 'timer-second-device-finished');
+});
+
+test('timer with laps over a minute', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await installClock(page);
+  await startQuickPractice(page);
+  await tapLaps(page, Array(12).fill(65_000));
+  await captureScreen(page, 'timer-long-laps');
+  await stopTimer(page);
+  await captureScreen(page, 'timer-result-long-laps');
+  await pressButton(page, 'Done');
+  await getButton(page, 'Compare').waitFor();
+  await captureScreen(page, 'session-long-laps');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Edit session');
+  await captureScreen(page, 'session-form');
 });
 
 test('timer in a quick practice', async ({ account, openDevice }) => {

@@ -10,6 +10,12 @@ export const selectOption = async (page, label, optionName) => {
   await chooseOption(page, optionName);
 };
 
+export const openPractice = async (page) => {
+  await openTab(page, 'Racing');
+  await pressButton(page, /^Practice/);
+  return page;
+};
+
 export const startQuickPractice = async (page) => {
   await openTab(page, 'Racing');
   await pressButton(page, 'Quick practice');

@@ -1,10 +1,9 @@
 // Each repair takes a run, `{firstCrossingMs, firstCrossingIsLap, laps}`, and returns a new one.
 // `lapIndex` is a position in `laps`, or FIRST_CROSSING_INDEX. An added lap has no `id`.
+import { MAX_LAP_MS, MIN_LAP_MS } from './lapLimits';
 import { FIRST_CROSSING_INDEX } from './lapRows';
 import { MAX_SESSION_LAP_COUNT } from '../constants/laps';
 import RECORD_FIELDS from '../constants/recordFields.json';
-
-const LAP_LIMITS = RECORD_FIELDS.laps.ms;
 
 const getTimeMs = (run, lapIndex) =>
   lapIndex === FIRST_CROSSING_INDEX ? run.firstCrossingMs : run.laps[lapIndex].ms;
@@ -13,7 +12,9 @@ const getMergedTimeMs = (run, lapIndex) => getTimeMs(run, lapIndex) + getTimeMs(
 
 /** Returns the `{minimum, maximum}` of the time at `lapIndex`. */
 export const getTimeLimits = (lapIndex) =>
-  lapIndex === FIRST_CROSSING_INDEX ? RECORD_FIELDS.timingSessions.firstCrossingMs : LAP_LIMITS;
+  lapIndex === FIRST_CROSSING_INDEX
+    ? RECORD_FIELDS.timingSessions.firstCrossingMs
+    : RECORD_FIELDS.laps.ms;
 
 /** Makes the stored `index` strictly ascending. Gaps are kept, so that few laps are rewritten. */
 const assignSortIndexes = (laps) => {
@@ -48,6 +49,11 @@ export const editLap = (run, lapIndex, ms) =>
 /** The new lap gets the position `lapIndex`, from 0 to the number of laps. */
 export const insertLap = (run, lapIndex, ms) => replaceTimes(run, lapIndex, 0, [ms]);
 
+export const appendLaps = (run, newLaps) => ({
+  ...run,
+  laps: assignSortIndexes([...run.laps, ...newLaps]),
+});
+
 export const deleteLap = (run, lapIndex) => replaceTimes(run, lapIndex, 1, []);
 
 export const splitLap = (run, lapIndex, firstPartMs) =>
@@ -75,9 +81,9 @@ export const getAvailableRepairs = (run, lapIndex) => {
   const hasNextLap = lapIndex + 1 < run.laps.length;
   return {
     canInsert,
-    canSplit: canInsert && ms >= getTimeLimits(lapIndex).minimum + LAP_LIMITS.minimum,
-    canMerge: hasNextLap && getMergedTimeMs(run, lapIndex) <= LAP_LIMITS.maximum,
+    canSplit: canInsert && ms >= getTimeLimits(lapIndex).minimum + MIN_LAP_MS,
+    canMerge: hasNextLap && getMergedTimeMs(run, lapIndex) <= MAX_LAP_MS,
     canConvertToCrossing: lapIndex === 0 && run.firstCrossingMs === null,
-    canConvertToLap: lapIndex === FIRST_CROSSING_INDEX && canInsert && ms >= LAP_LIMITS.minimum,
+    canConvertToLap: lapIndex === FIRST_CROSSING_INDEX && canInsert && ms >= MIN_LAP_MS,
   };
 };

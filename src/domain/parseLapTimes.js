@@ -1,8 +1,8 @@
 import { readAndroidStopwatch } from './lapImport/androidStopwatch';
 import { buildRuns } from './lapImport/buildRuns';
+import { checkImportSize } from './lapImport/importSize';
 import { readLapMonitorJson } from './lapImport/lapMonitorJson';
 import { readLapMonitorText } from './lapImport/lapMonitorText';
-import { checkImportSize } from './lapImport/limits';
 import { readLiveRcPractice } from './lapImport/liveRcPractice';
 import { readMylapsCsv } from './lapImport/mylapsCsv';
 import { readMyRcmReport } from './lapImport/myRcmReport';

@@ -1,10 +1,8 @@
 import { compareResults } from './lapAnalysis';
-import { compareFigureValues, listFigures } from './sessionFigures';
+import { compareFigureValues, KEY_FIGURES, listFigures } from './sessionFigures';
 import { getSessionVenue, getVenueKey } from './sessionHistory';
 import { formatShortDate, formatTime } from '../utils/dates';
 import { formatResult, MISSING_FIGURE } from '../utils/lapTimes';
-
-const PRIMARY_FIGURE_KEYS = ['bestMs', 'averageMs', 'consistencyPercent'];
 
 const NAME_SOURCES = [
   ({ session }) => session.label,
@@ -33,7 +31,7 @@ export const buildComparisonRows = (reports) => {
     const values = analyses.map((analysis) => analysis[figure.key]);
     return {
       label: figure.label,
-      isPrimary: PRIMARY_FIGURE_KEYS.includes(figure.key),
+      isPrimary: KEY_FIGURES.includes(figure),
       texts: values.map((value) => figure.formatValue(value)),
       order: compareFigureValues(figure, ...values),
     };

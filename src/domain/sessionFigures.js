@@ -16,6 +16,7 @@ const SESSION_FIGURES = [
   {
     key: 'bestMs',
     label: 'Best lap',
+    color: 'bestLap',
     explanation: 'Your fastest full lap, leaving out excluded laps and the start from the grid.',
     formatValue: formatLapTime,
     minLapCount: 1,
@@ -74,6 +75,8 @@ const SESSION_FIGURES = [
 ];
 
 export const getFigure = (key) => SESSION_FIGURES.find((figure) => figure.key === key);
+
+export const KEY_FIGURES = ['bestMs', 'averageMs', 'consistencyPercent'].map(getFigure);
 
 const hasValue = (analysis, { key, requiresExcludedLap }) =>
   analysis[key] !== null && (!requiresExcludedLap || analysis.excludedLapCount > 0);

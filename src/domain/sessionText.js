@@ -1,5 +1,6 @@
 import { buildLapRows, prependFirstCrossingRow } from './lapRows';
 import { listFigures } from './sessionFigures';
+import { formatPosition } from './timingSessions';
 import { formatLongDate } from '../utils/dates';
 import { formatLapTime, formatResult } from '../utils/lapTimes';
 import { joinDetails } from '../utils/text';
@@ -17,9 +18,8 @@ export const formatSessionText = ({ session, laps, analysis, result, event, car,
     joinDetails(session.label, event?.name),
     joinDetails(formatLongDate(session.startedAt), venue, car?.name),
   ];
-  const position = session.finishPosition && `P${session.finishPosition}`;
   const figureLines = [
-    `Result: ${joinDetails(formatResult(result), position)}`,
+    `Result: ${joinDetails(formatResult(result), formatPosition(session.finishPosition))}`,
     ...listFigures(analysis)
       .filter(({ key }) => analysis[key] !== null)
       .map(({ key, label, formatValue }) => `${label}: ${formatValue(analysis[key])}`),

@@ -1,3 +1,5 @@
+import { descending, range } from 'd3-array';
+
 import { computeResult } from './lapAnalysis';
 import { SESSION_TYPES } from '../constants/racing';
 import RECORD_FIELDS from '../constants/recordFields.json';
@@ -5,6 +7,32 @@ import { toDateString } from '../utils/dates';
 import { getOptionLabel } from '../utils/text';
 
 const MS_PER_MINUTE = 60_000;
+
+export const DURATION_MINUTES = [...range(1, 11), 12, 15, 20, 25, 30, 40, 45, 60];
+
+/** Sessions that were added to a past event can share a start, so creation breaks the tie. */
+export const sortSessionsNewestFirst = (sessions) =>
+  [...sessions].sort(
+    (first, second) =>
+      descending(first.startedAt, second.startedAt) ||
+      descending(first.createdAt, second.createdAt),
+  );
+
+/** Formats a finishing position as "P3". Null without one. */
+export const formatPosition = (finishPosition) => (finishPosition ? `P${finishPosition}` : null);
+
+/**
+ * Returns a new session's `{carId, setupId}`: the event's when it has a car, or else those of
+ * `previousChoice`. Deleted records are left out, and the only car of a garage is the fallback.
+ */
+export const getDefaultCarAndSetup = ({ event, previousChoice = {}, cars, setups }) => {
+  const { carId, setupId } = event?.carId ? event : previousChoice;
+  const onlyCarId = cars.length === 1 ? cars[0].id : null;
+  return {
+    carId: cars.some(({ id }) => id === carId) ? carId : onlyCarId,
+    setupId: setups.some(({ id }) => id === setupId) ? setupId : null,
+  };
+};
 
 /** Rounds are counted per type and car: within an event, or else within a day. */
 const isSameSeries = (first, second) =>

@@ -1,9 +1,15 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { descending, index, sort } from 'd3-array';
+import { index, sort } from 'd3-array';
 
 import { selectRecords, selectRecordsByField } from './records/recordSelectors';
 import { analyzeLaps, findBestLapMs } from '../domain/lapAnalysis';
-import { computePersonalBestGains, groupSessionsByVenue } from '../domain/sessionHistory';
+import {
+  computePersonalBestGains,
+  getSessionVenue,
+  groupSessionsByVenue,
+} from '../domain/sessionHistory';
+import { sortSessionsNewestFirst } from '../domain/timingSessions';
+import { toDateString } from '../utils/dates';
 
 // Two devices can give laps the same index; the other keys make all devices agree on the order.
 const sortLaps = weakMapMemoize((laps) =>
@@ -20,13 +26,7 @@ const getAnalysis = weakMapMemoize(analyzeLaps);
 const getBestLapMs = weakMapMemoize(findBestLapMs);
 
 const listFinishedSessions = weakMapMemoize((sessions) =>
-  sessions
-    .filter((session) => session.state === 'finished')
-    .sort(
-      (first, second) =>
-        descending(first.startedAt, second.startedAt) ||
-        descending(first.createdAt, second.createdAt),
-    ),
+  sortSessionsNewestFirst(sessions.filter((session) => session.state === 'finished')),
 );
 
 const selectUnsortedLaps = (state, sessionId) =>
@@ -51,6 +51,14 @@ export const selectEventsById = createSelector(
   [(state) => selectRecords(state, 'raceEvents')],
   (events) => index(events, (event) => event.id),
 );
+
+/** A driver stays at one track for the day, so a session takes the venue of the one before it. */
+export const selectVenueOfDay = (state, date) => {
+  const [session] = selectFinishedSessions(state);
+  return session && toDateString(session.startedAt) === date
+    ? getSessionVenue(session, selectEventsById(state).get(session.eventId))
+    : null;
+};
 
 /** Selects the finished sessions whose `field` equals `value`, by venue and newest first. */
 export const selectSessionsByVenue = createSelector(

@@ -1,4 +1,8 @@
-import { buildSessionFields, computeRunMinutes } from '../../src/domain/timingSessions';
+import {
+  buildSessionFields,
+  computeRunMinutes,
+  sortSessionsNewestFirst,
+} from '../../src/domain/timingSessions';
 import { buildLaps } from '../support/laps';
 
 const QUALIFIER = {
@@ -30,4 +34,13 @@ test('does not reuse a label after an earlier round was deleted', () => {
 
 test('rounds the result, with its first crossing, to whole run minutes', () => {
   expect(computeRunMinutes({ firstCrossingMs: 5000 }, buildLaps([325_000]))).toBe(6);
+});
+
+test('sorts sessions with the same start by creation, newest first', () => {
+  const { startedAt } = QUALIFIER;
+  const first = { startedAt, createdAt: '2026-05-10T09:00:00.000Z' };
+  const second = { startedAt, createdAt: '2026-05-10T09:01:00.000Z' };
+  const third = { startedAt, createdAt: '2026-05-10T09:02:00.000Z' };
+
+  expect(sortSessionsNewestFirst([second, third, first])).toEqual([third, second, first]);
 });

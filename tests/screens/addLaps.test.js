@@ -96,6 +96,48 @@ test("saves a final with its grid start, the event's car and setup, and its run 
   ]);
 });
 
+test("defaults to the garage's only car", async () => {
+  await openAddLaps({ cars: [buildRecord('cars')] });
+
+  await fillField('Lap times', '20.15');
+
+  expect(screen.getByRole('button', { name: 'Car: Buggy 8' })).toBeOnTheScreen();
+});
+
+test("defaults to the venue of the day's previous session", async () => {
+  const event = buildRecord('raceEvents', { venue: 'Hilltop' });
+  const startedAt = new Date().toISOString();
+  await openAddLaps({
+    raceEvents: [event],
+    timingSessions: [buildRecord('timingSessions', { eventId: event.id, startedAt })],
+  });
+
+  await fillField('Lap times', '20.15');
+
+  expect(screen.getByLabelText('Venue')).toHaveDisplayValue('Hilltop');
+});
+
+test("saves a qualifier's length, inferred from its laps", async () => {
+  const { account } = await openAddLaps();
+  await fillField('Lap times', '42.4 40.15 41.8');
+  await pressControl('radio', 'Qualifier');
+
+  await pressButton('Save');
+
+  expect(await account.pullRecords('timingSessions')).toMatchObject([{ durationSeconds: 120 }]);
+});
+
+test('keeps a chosen length when another one is inferred', async () => {
+  await openAddLaps();
+  await fillField('Lap times', '42.4 40.15 41.8');
+  await pressButton('Length: No limit');
+  await pressControl('radio', '5 minutes');
+
+  await pressControl('radio', 'Qualifier');
+
+  expect(screen.getByRole('button', { name: 'Length: 5 minutes' })).toBeOnTheScreen();
+});
+
 test('counts a short lap 1 as a full lap once the grid switch is off', async () => {
   await openAddLaps();
   await fillField('Lap times', '12.4 20.15 19.8');

@@ -88,7 +88,7 @@ test('corrects the first crossing to under 2 s', async () => {
   await fillField('Time to the line', '1.2');
   await pressButton('Save');
 
-  expect(screen.getByRole('group', { name: 'Laps / time: 2/0:21.200' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Laps / time: 2/0:21.200' })).toBeOnTheScreen();
 });
 
 test('removes a first lap from the figures when it is marked as a grid start', async () => {

@@ -40,7 +40,7 @@ test('marks the session that set a new best', async () => {
 test('charts the chosen figure from the oldest session on', async () => {
   await openProgress();
   await pressControl('radio', 'Consistency');
-  const chart = screen.getByRole('slider', { name: 'Consistency chart' });
+  const chart = screen.getByRole('adjustable', { name: 'Consistency chart' });
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRecord } from '../../dev/recordFactory';
 import { fillField, openTab, pressButton, renderSignedInApp } from '../support/renderApp';
@@ -52,6 +52,30 @@ test("shows the due maintenance of the event's car", async () => {
   await pressButton(/Spring Cup/);
 
   expect(screen.getByText(/Change diff oil/)).toBeOnTheScreen();
+});
+
+test("shows a session's finishing position", async () => {
+  const final = buildRecord('timingSessions', {
+    eventId: event.id,
+    label: 'Final',
+    finishPosition: 2,
+  });
+  await openRacing({ timingSessions: [final] });
+
+  await pressButton(/Spring Cup/);
+
+  expect(screen.getByRole('button', { name: /^Final/ })).toHaveTextContent(/P2/);
+});
+
+test('offers to open the timer instead of starting a second run', async () => {
+  await openRacing();
+  await pressButton(/Spring Cup/);
+  await pressButton('Start timing');
+  fireEvent(screen.getByRole('button', { name: 'Start' }), 'accessibilityAction');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Open timer' })).toBeOnTheScreen();
 });
 
 test('finishes an active event by hand', async () => {

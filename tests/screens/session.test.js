@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, fillField, pressButton } from '../support/renderApp';
+import { advanceTime, fillField, pressButton, pressControl } from '../support/renderApp';
 import { openSession } from '../support/sessions';
 
 const LAP_TIMES_MS = [20_000, 21_000, 22_000, 60_000];
@@ -8,7 +8,7 @@ const LAP_TIMES_MS = [20_000, 21_000, 22_000, 60_000];
 const queryButton = (name) => screen.queryByRole('button', { name });
 
 const getLaidOutChart = () => {
-  const chart = screen.getByRole('slider', { name: 'Lap time chart' });
+  const chart = screen.getByRole('adjustable', { name: 'Lap time chart' });
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
   return chart;
 };
@@ -18,12 +18,15 @@ const tapChart = (chart, locationX) => {
   fireEvent(chart, 'responderRelease');
 };
 
-test('explains a figure when it is pressed', async () => {
+test.each([
+  ['Ideal gap: 1.000', /^Your average minus your best lap/],
+  ['Laps / time: 4/2:03.000', /^Your result as race control ranks it/],
+])('explains %j when it is pressed', async (figureName, expectedText) => {
   await openSession({ lapTimesMs: LAP_TIMES_MS });
 
-  await pressButton('Ideal gap: 1.000');
+  await pressButton(figureName);
 
-  expect(screen.getByText(/^Your average minus your best lap/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('says how many laps a missing figure needs', async () => {
@@ -54,6 +57,36 @@ test('says what the slow laps cost, and the pace without them', async () => {
       'Laps 2 and 4 cost 35.0 s against your median. Without them you were on pace for 7/2:20.0.',
     ),
   ).toBeOnTheScreen();
+});
+
+describe('editing a session', () => {
+  const openSessionForm = async (fields) => {
+    const app = await openSession({ lapTimesMs: LAP_TIMES_MS, ...fields });
+    await pressButton('More');
+    await pressButton('Edit session');
+    return app;
+  };
+
+  test('adds the pace without the slow laps once it has a length', async () => {
+    await openSessionForm();
+    await pressButton('Length: No limit');
+    await pressControl('radio', '2 minutes');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/on pace for 6\/2:06.0/)).toBeOnTheScreen();
+  });
+
+  test("keeps its copy of the setup's values", async () => {
+    const { account } = await openSessionForm({ setupValues: { frontRideHeightMm: 26 } });
+    await fillField('Name', 'Warm-up');
+
+    await pressButton('Save');
+
+    expect(await account.pullRecords('timingSessions')).toMatchObject([
+      { label: 'Warm-up', setupValues: { frontRideHeightMm: 26 } },
+    ]);
+  });
 });
 
 test('selects the lap nearest to a touch on the chart', async () => {

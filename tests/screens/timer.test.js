@@ -240,3 +240,18 @@ test('the timer opens with the last choices', async () => {
 
   expect(screen.getByRole('radio', { name: 'Final' })).toBeChecked();
 });
+
+test('laps entered by hand keep the choices made on the timer', async () => {
+  const { account } = await openTimer();
+  await pressControl('radio', 'Qualifier');
+  await pressButton('Length: No limit');
+  await pressControl('radio', '5 minutes');
+  await pressButton('Enter laps by hand');
+  await fillField('Lap times', '20.15');
+
+  await pressButton('Save');
+
+  expect(await account.pullRecords('timingSessions')).toMatchObject([
+    { label: 'Qualifier 1', durationSeconds: 300 },
+  ]);
+});

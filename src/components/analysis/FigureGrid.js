@@ -1,67 +1,42 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import ExplainedFigure from './ExplainedFigure';
+import { useFigureRowVariant } from './figureVariants';
 import { SPACING } from '../../constants/layout';
-import { listFigures } from '../../domain/sessionFigures';
 import useScaledWindowWidth from '../../hooks/useScaledWindowWidth';
 import { formatCount } from '../../utils/text';
 import Card from '../cards/Card';
-import Sheet from '../modals/Sheet';
-import Figure from '../ui/Figure';
-import Notice from '../ui/Notice';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
 
 const MIN_THREE_COLUMN_WIDTH = 320;
+// The first column holds the longest label, "Consistency".
+const THREE_COLUMN_WIDTHS = ['37%', '32%', '30%'];
+const TWO_COLUMN_WIDTHS = ['50%', '50%'];
 
-const getFigureColor = (key) => (key === 'bestMs' ? 'bestLap' : 'text');
-
-const FigureSheet = ({ figure, value, onClose }) => (
-  <Sheet title={figure.label} onClose={onClose}>
-    <Card style={styles.explanation}>
-      {value !== null && (
-        <Text variant="figureLarge" color={getFigureColor(figure.key)}>
-          {figure.formatValue(value)}
-        </Text>
-      )}
-      <Text>{figure.explanation}</Text>
-    </Card>
-    {value === null && (
-      <Notice tone="info">
-        {`It needs at least ${formatCount(figure.minLapCount, 'included lap')}.`}
-      </Notice>
-    )}
-  </Sheet>
-);
-
-/** The figures of `analysis`. Pressing one explains it. */
-const FigureGrid = ({ analysis }) => {
+/** Shows `figures` of `analysis`. It renders nothing without figures. */
+const FigureGrid = ({ figures, analysis, hasLongLabels = false }) => {
   const isNarrow = useScaledWindowWidth() < MIN_THREE_COLUMN_WIDTH;
-  const [explainedKey, setExplainedKey] = useState(null);
-  const figures = listFigures(analysis);
-  const explainedFigure = figures.find(({ key }) => key === explainedKey);
-  const cellStyle = isNarrow ? styles.halfCell : styles.thirdCell;
+  const columnWidths = isNarrow || hasLongLabels ? TWO_COLUMN_WIDTHS : THREE_COLUMN_WIDTHS;
+  const texts = figures.map(({ key, formatValue }) => formatValue(analysis[key]));
+  const variant = useFigureRowVariant(texts);
+  if (figures.length === 0) return null;
 
   return (
     <Card style={styles.grid}>
-      {figures.map(({ key, label, formatValue }) => (
-        <Touchable
+      {figures.map(({ key, label, color, explanation, minLapCount }, index) => (
+        <ExplainedFigure
           key={key}
-          aria-label={`${label}: ${formatValue(analysis[key])}`}
-          accessibilityHint="Explains this figure"
-          style={[styles.cell, cellStyle]}
-          onPress={() => setExplainedKey(key)}
-        >
-          <Figure label={label} value={formatValue(analysis[key])} color={getFigureColor(key)} />
-        </Touchable>
-      ))}
-      {explainedFigure && (
-        <FigureSheet
-          figure={explainedFigure}
-          value={analysis[explainedKey]}
-          onClose={() => setExplainedKey(null)}
+          label={label}
+          value={texts[index]}
+          variant={variant}
+          color={color}
+          explanation={explanation}
+          missingReason={
+            analysis[key] === null &&
+            `It needs at least ${formatCount(minLapCount, 'included lap')}.`
+          }
+          style={[styles.cell, { width: columnWidths[index % columnWidths.length] }]}
         />
-      )}
+      ))}
     </Card>
   );
 };
@@ -75,9 +50,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   cell: { justifyContent: 'flex-start', paddingRight: SPACING.xs },
-  thirdCell: { width: '33.3%' },
-  halfCell: { width: '50%' },
-  explanation: { gap: SPACING.xs },
 });
 
 export default FigureGrid;

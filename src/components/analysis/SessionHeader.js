@@ -2,25 +2,22 @@ import { faCodeCompare } from '@fortawesome/free-solid-svg-icons/faCodeCompare';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import ExplainedFigure from './ExplainedFigure';
+import { useResultVariant } from './figureVariants';
 import ShareSessionButton from './ShareSessionButton';
 import { SPACING } from '../../constants/layout';
-import useScaledWindowWidth from '../../hooks/useScaledWindowWidth';
+import { formatPosition } from '../../domain/timingSessions';
 import { formatResult } from '../../utils/lapTimes';
 import { joinDetails } from '../../utils/text';
 import Header from '../layout/Header';
 import MenuButton from '../modals/MenuButton';
 import Button from '../ui/Button';
-import Figure from '../ui/Figure';
-
-const MIN_LARGE_RESULT_WIDTH = 375;
-const MAX_LARGE_RESULT_LENGTH = '15/5:18.652'.length;
 
 const SessionHeader = ({ report, hasResult, menuItems }) => {
   const { session, result, event, venue, car } = report;
   const navigation = useNavigation();
-  const isNarrow = useScaledWindowWidth() < MIN_LARGE_RESULT_WIDTH;
   const resultText = formatResult(result);
-  const isCompact = isNarrow || resultText.length > MAX_LARGE_RESULT_LENGTH;
+  const resultVariant = useResultVariant(resultText);
 
   return (
     <Header
@@ -35,13 +32,11 @@ const SessionHeader = ({ report, hasResult, menuItems }) => {
     >
       {hasResult && (
         <View style={styles.resultRow}>
-          <Figure
-            label={joinDetails(
-              'Laps / time',
-              session.finishPosition && `P${session.finishPosition}`,
-            )}
+          <ExplainedFigure
+            label={joinDetails('Laps / time', formatPosition(session.finishPosition))}
+            explanation="Your result as race control ranks it: all laps, excluded ones too, and the time they took from the start."
             value={resultText}
-            variant={isCompact ? 'title' : 'figureLarge'}
+            variant={resultVariant}
             isOnBrand
           />
           <Button

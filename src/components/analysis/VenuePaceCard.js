@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import DatedSessionRow from './DatedSessionRow';
+import KeyFigures from './KeyFigures';
 import { CARD_PADDING, SPACING } from '../../constants/layout';
 import { summarizePace } from '../../domain/sessionHistory';
 import useOpenSession from '../../hooks/useOpenSession';
 import { selectSessionAnalysis } from '../../store/sessionSelectors';
-import { formatConsistency, formatLapTime } from '../../utils/lapTimes';
 import { formatCount } from '../../utils/text';
 import RowGroup from '../cards/RowGroup';
 import Button from '../ui/Button';
-import Figure from '../ui/Figure';
 import Text from '../ui/Text';
 
 const INITIAL_ROW_COUNT = 3;
@@ -25,7 +24,6 @@ const VenuePaceCard = ({ venue: { name, sessions } }) => {
     (state) => sessions.map(({ id }) => selectSessionAnalysis(state, id)),
     shallowEqual,
   );
-  const { bestMs, averageMs, consistencyPercent } = summarizePace(analyses);
 
   return (
     <RowGroup>
@@ -38,11 +36,7 @@ const VenuePaceCard = ({ venue: { name, sessions } }) => {
             {formatCount(sessions.length, 'session')}
           </Text>
         </View>
-        <View style={styles.figures}>
-          <Figure label="Best lap" value={formatLapTime(bestMs)} color="bestLap" />
-          <Figure label="Average" value={formatLapTime(averageMs)} />
-          <Figure label="Consistency" value={formatConsistency(consistencyPercent)} />
-        </View>
+        <KeyFigures analysis={summarizePace(analyses)} />
       </View>
       {sessions.slice(0, rowCount).map((session) => (
         <DatedSessionRow key={session.id} session={session} onPress={() => openSession(session)} />
@@ -62,12 +56,6 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, padding: CARD_PADDING },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
 });
 
 export default VenuePaceCard;

@@ -74,7 +74,8 @@ const LineChart = ({ label, series, xAxis, yAxis, referenceY = null }) => {
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" sets no trait, and VoiceOver would send no increment.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={xValues.length}

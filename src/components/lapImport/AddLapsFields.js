@@ -5,18 +5,13 @@ import GridStartField from './GridStartField';
 import ImportGuide from './ImportGuide';
 import { buildPreview } from './importPreview';
 import LapSourceField from './LapSourceField';
+import NewSessionFields from './NewSessionFields';
 import PreviewCard from './PreviewCard';
 import RunField from './RunField';
 import { SESSION_TYPES } from '../../constants/racing';
-import { computeRunMinutes } from '../../domain/timingSessions';
 import { formatLapTime } from '../../utils/lapTimes';
 import ChoiceField from '../forms/ChoiceField';
-import DateTimeField from '../forms/DateTimeField';
-import CarSetupFields from '../racing/CarSetupFields';
-import SessionResultFields from '../racing/SessionResultFields';
-import VenueField from '../racing/VenueField';
 import Notice from '../ui/Notice';
-import SectionHeading from '../ui/SectionHeading';
 
 const ERROR_DELAY_MS = 800;
 
@@ -74,15 +69,7 @@ const AddLapsFields = ({ target, isNewSession, hasEvent }) => {
       ) : (
         <ImportGuide />
       )}
-      {plan && isNewSession && (
-        <>
-          <SectionHeading title="Session details" />
-          <DateTimeField name="startedAt" label="Start" />
-          {!hasEvent && <VenueField />}
-          <CarSetupFields />
-          <SessionResultFields runMinutes={computeRunMinutes(plan.firstCrossing, plan.laps)} />
-        </>
-      )}
+      {plan && isNewSession && <NewSessionFields plan={plan} hasEvent={hasEvent} />}
     </>
   );
 };

@@ -1,14 +1,21 @@
-import { greatest } from 'd3-array';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AddLapsFields from './AddLapsFields';
 import { buildPreview } from './importPreview';
-import { buildSessionFields, computeRunMinutes } from '../../domain/timingSessions';
+import {
+  buildSessionFields,
+  computeRunMinutes,
+  getDefaultCarAndSetup,
+} from '../../domain/timingSessions';
 import { useRecords } from '../../hooks/useRecords';
-import { appendImportedLaps, insertImportedSession } from '../../store/lapImportThunks';
-import { selectSessionLaps } from '../../store/sessionSelectors';
+import { appendImportedLaps, insertImportedSession } from '../../store/lapThunks';
+import {
+  selectFinishedSessions,
+  selectSessionLaps,
+  selectVenueOfDay,
+} from '../../store/sessionSelectors';
 import { getToday } from '../../utils/dates';
 import FormSheet from '../modals/FormSheet';
 
@@ -18,41 +25,48 @@ const EMPTY_TARGET = { firstCrossingMs: null, firstCrossingIsLap: false, laps: [
 const getDefaultStart = (event) =>
   event && event.endDate < getToday() ? parseISO(`${event.endDate}T12:00`) : new Date();
 
-const getNewSessionValues = (event, sessions) => {
-  const { carId = null, setupId = null } =
-    event ?? greatest(sessions, ({ startedAt }) => startedAt) ?? {};
+const useNewSessionValues = (event, timerOptions) => {
+  const cars = useRecords('cars');
+  const setups = useRecords('setups');
+  const [previousChoice] = useSelector(selectFinishedSessions);
+  const venue = useSelector((state) => selectVenueOfDay(state, getToday()));
+
   return {
     sessionType: 'practice',
     startedAt: getDefaultStart(event).toISOString(),
-    venue: null,
-    carId,
-    setupId,
+    durationSeconds: null,
+    isDurationChosen: Boolean(timerOptions?.durationSeconds),
+    venue,
     finishPosition: null,
     notes: null,
     isRunTimeCounted: true,
+    ...getDefaultCarAndSetup({ event, previousChoice, cars, setups }),
+    ...timerOptions,
   };
 };
 
 /**
  * Takes typed or pasted text or a file, and previews its laps. Save appends them to `session`, or
- * else creates a session, in `event` if given. It then calls `onSaved(sessionId)`.
+ * else creates a session, with `event` and `timerOptions` if given. It then calls `onSaved(id)`.
  */
-const AddLapsSheet = ({ session, event, onSaved, onClose }) => {
+const AddLapsSheet = ({ session, event, timerOptions, onSaved, onClose }) => {
   const dispatch = useDispatch();
   const sessions = useRecords('timingSessions');
   const setups = useRecords('setups');
   const laps = useSelector((state) => session && selectSessionLaps(state, session.id));
+  const newSessionValues = useNewSessionValues(event, timerOptions);
   // Fixed at opening, or the closing sheet would preview the saved laps twice.
   const [target] = useState(session ? { ...session, laps } : EMPTY_TARGET);
   const [defaultValues] = useState(() => ({
     ...EMPTY_SOURCE,
-    ...(session ? { sessionType: session.sessionType } : getNewSessionValues(event, sessions)),
+    ...(session ? { sessionType: session.sessionType } : newSessionValues),
   }));
 
   const buildNewSession = (values, plan) => {
     const setup = setups.find(({ id }) => id === values.setupId);
     return {
       ...buildSessionFields({ ...values, event, setup }, sessions),
+      durationSeconds: values.durationSeconds,
       finishPosition: values.finishPosition,
       notes: values.notes,
       runMinutes: values.isRunTimeCounted ? computeRunMinutes(plan.firstCrossing, plan.laps) : null,

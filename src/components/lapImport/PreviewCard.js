@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import PreviewLapGrid from './PreviewLapGrid';
-import { CARD_PADDING, SPACING } from '../../constants/layout';
+import { CARD_PADDING } from '../../constants/layout';
 import { analyzeLaps, computeResult } from '../../domain/lapAnalysis';
 import { buildLapRows, prependFirstCrossingRow } from '../../domain/lapRows';
 import useThemedStyles from '../../hooks/useThemedStyles';
-import { formatConsistency, formatLapTime, formatResult } from '../../utils/lapTimes';
+import { formatResult } from '../../utils/lapTimes';
 import { formatCount, joinDetails } from '../../utils/text';
+import KeyFigures from '../analysis/KeyFigures';
 import RowGroup from '../cards/RowGroup';
 import Figure from '../ui/Figure';
 import Text from '../ui/Text';
@@ -14,8 +15,8 @@ import Text from '../ui/Text';
 /** Shows the result and figures of the session as `plan` leaves it, and the laps that it adds. */
 const PreviewCard = ({ plan: { firstCrossing, laps, newLaps }, gridStartRow }) => {
   const styles = useThemedStyles(buildStyles);
-  const { bestMs, averageMs, consistencyPercent } = analyzeLaps(laps);
-  const lapRows = buildLapRows(firstCrossing, laps);
+  const analysis = analyzeLaps(laps);
+  const lapRows = buildLapRows(firstCrossing, laps, analysis);
   const isAppending = newLaps.length < laps.length;
   const rows = isAppending
     ? lapRows.slice(-newLaps.length)
@@ -34,20 +35,7 @@ const PreviewCard = ({ plan: { firstCrossing, laps, newLaps }, gridStartRow }) =
           isOnBrand
         />
       </View>
-      <View style={styles.figures}>
-        <Figure
-          label="Best lap"
-          value={formatLapTime(bestMs)}
-          color="bestLap"
-          style={styles.figure}
-        />
-        <Figure label="Average" value={formatLapTime(averageMs)} style={styles.figure} />
-        <Figure
-          label="Consistency"
-          value={formatConsistency(consistencyPercent)}
-          style={styles.figure}
-        />
-      </View>
+      <KeyFigures analysis={analysis} style={styles.figures} />
       {gridStartRow}
       <PreviewLapGrid rows={rows} />
     </RowGroup>
@@ -56,8 +44,7 @@ const PreviewCard = ({ plan: { firstCrossing, laps, newLaps }, gridStartRow }) =
 
 const buildStyles = ({ colors }) => ({
   result: { padding: CARD_PADDING, backgroundColor: colors.brand },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, padding: CARD_PADDING },
-  figure: { minWidth: '33.3%' },
+  figures: { padding: CARD_PADDING },
 });
 
 export default PreviewCard;

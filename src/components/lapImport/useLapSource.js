@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { describeImportError } from '../../domain/lapImport/errorMessages';
-import { checkImportSize } from '../../domain/lapImport/limits';
+import { checkImportSize } from '../../domain/lapImport/importSize';
 import CodedError from '../../utils/CodedError';
 
 // A native text input becomes unresponsive with much more.

@@ -1,38 +1,40 @@
 import { sort } from 'd3-array';
+import { Fragment } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { useRecords, useRecordsByField } from '../../hooks/useRecords';
+import useCarSetups from '../../hooks/useCarSetups';
+import { useRecords } from '../../hooks/useRecords';
+import FieldRow from '../forms/FieldRow';
 import SelectField from '../forms/SelectField';
 
-const buildOptions = (records) =>
-  sort(records, ({ createdAt }) => createdAt).map(({ id, name }) => ({ value: id, label: name }));
+const convertToOption = ({ id, name }) => ({ value: id, label: name });
 
 /** Holds `carId` and `setupId`. Each field is shown once there is something to choose. */
-const CarSetupFields = () => {
+const CarSetupFields = ({ isInline = false }) => {
   const { setValue } = useFormContext();
   const cars = useRecords('cars');
-  const setups = useRecordsByField('setups', 'carId', useWatch({ name: 'carId' }));
+  const setups = useCarSetups(useWatch({ name: 'carId' }));
+  const Container = isInline ? FieldRow : Fragment;
+  if (cars.length === 0) return null;
 
   return (
-    <>
-      {cars.length > 0 && (
-        <SelectField
-          name="carId"
-          label="Car"
-          options={buildOptions(cars)}
-          noneLabel="No car"
-          onChange={() => setValue('setupId', null)}
-        />
-      )}
+    <Container>
+      <SelectField
+        name="carId"
+        label="Car"
+        options={sort(cars, ({ createdAt }) => createdAt).map(convertToOption)}
+        noneLabel="No car"
+        onChange={() => setValue('setupId', null)}
+      />
       {setups.length > 0 && (
         <SelectField
           name="setupId"
           label="Setup"
-          options={buildOptions(setups).reverse()}
+          options={setups.map(convertToOption)}
           noneLabel="No setup"
         />
       )}
-    </>
+    </Container>
   );
 };
 

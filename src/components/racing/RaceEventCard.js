@@ -19,7 +19,9 @@ const RaceEventCard = ({ event, state, today, onPress }) => {
           <Text variant="caption" color="secondaryText">
             Best result
           </Text>
-          <Text variant="figureSmall">{joinDetails(positionText, resultText)}</Text>
+          <Text variant="figureSmall">
+            {joinDetails(resultText, positionText && `Final ${positionText}`)}
+          </Text>
         </View>
       )}
       {checklistProgress && <ChecklistProgress progress={checklistProgress} />}

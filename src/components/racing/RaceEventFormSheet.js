@@ -24,18 +24,8 @@ const EventDateFields = () => {
 
   return (
     <>
-      <DateField
-        name="startDate"
-        label="First day"
-
-        onChange={handleStartDateChange}
-      />
-      <DateField
-        name="endDate"
-        label="Last day"
-
-        validate={validateEndDate}
-      />
+      <DateField name="startDate" label="First day" onChange={handleStartDateChange} />
+      <DateField name="endDate" label="Last day" validate={validateEndDate} />
     </>
   );
 };

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { sort } from 'd3-array';
 import { useMemo, useState } from 'react';
 
 import RaceEventCard from './RaceEventCard';
 import RaceEventRow from './RaceEventRow';
 import SessionRow from './SessionRow';
 import { groupEventsByState } from '../../domain/raceEvents';
+import { sortSessionsNewestFirst } from '../../domain/timingSessions';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useOpenSession from '../../hooks/useOpenSession';
 import { useRecords, useRecordsByField } from '../../hooks/useRecords';
@@ -20,8 +20,7 @@ const EXPAND_ROW = { id: 'expand' };
 const buildEventRows = (events, state) => events.map((event) => ({ id: event.id, event, state }));
 
 const buildSessionRows = (sessions, isExpanded) => {
-  const rows = sort(sessions, ({ startedAt }) => startedAt)
-    .reverse()
+  const rows = sortSessionsNewestFirst(sessions)
     .slice(0, isExpanded ? sessions.length : RECENT_SESSION_COUNT)
     .map((session) => ({ id: session.id, session }));
   return sessions.length > RECENT_SESSION_COUNT ? [...rows, EXPAND_ROW] : rows;

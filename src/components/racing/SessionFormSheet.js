@@ -1,4 +1,5 @@
 import CarSetupFields from './CarSetupFields';
+import DurationField from './DurationField';
 import SessionRecordSheet from './SessionRecordSheet';
 import VenueField from './VenueField';
 import { SESSION_TYPES } from '../../constants/racing';
@@ -17,6 +18,7 @@ const SessionFormSheet = ({ session, onClose }) => (
     />
     <ChoiceField name="sessionType" label="Type" options={SESSION_TYPES} />
     {session.state === 'finished' && <DateTimeField name="startedAt" label="Start" />}
+    <DurationField />
     {!session.eventId && <VenueField />}
     <CarSetupFields />
   </SessionRecordSheet>

@@ -2,12 +2,13 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { computeChecklistProgress } from '../../domain/checklists';
 import { findBestResult, findFinalPosition } from '../../domain/raceEvents';
+import { formatPosition } from '../../domain/timingSessions';
 import useChecklistItems from '../../hooks/useChecklistItems';
 import { useRecordsByField } from '../../hooks/useRecords';
 import { selectSessionLaps } from '../../store/sessionSelectors';
 import { formatResult } from '../../utils/lapTimes';
 
-/** Returns what the Racing list shows of an event. Each value is undefined when there is none. */
+/** Returns what the Racing list shows of an event. Each value is falsy when there is none. */
 const useEventSummary = (eventId) => {
   const items = useChecklistItems({ eventId });
   const sessions = useRecordsByField('timingSessions', 'eventId', eventId);
@@ -16,12 +17,11 @@ const useEventSummary = (eventId) => {
     shallowEqual,
   );
   const bestResult = findBestResult(sessions, sessionLaps);
-  const finalPosition = findFinalPosition(sessions);
 
   return {
     checklistProgress: items.length > 0 ? computeChecklistProgress(items) : undefined,
     resultText: bestResult && formatResult(bestResult),
-    positionText: finalPosition && `P${finalPosition}`,
+    positionText: formatPosition(findFinalPosition(sessions)),
   };
 };
 

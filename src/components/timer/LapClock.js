@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import useElapsedMs from './useElapsedMs';
-import { MAX_LAP_MS } from '../../domain/lapImport/limits';
+import { MAX_LAP_MS } from '../../domain/lapLimits';
 import { formatClockTime } from '../../domain/timer/timerFigures';
 import { formatLapTime } from '../../utils/lapTimes';
 import Text from '../ui/Text';

@@ -32,7 +32,7 @@ const ReadyTimer = ({ event, onLapsTyped }) => {
   const setups = useRecords('setups');
   const [lastOptions] = useDeviceValue(getLastOptionsKey(event));
   const form = useForm({ defaultValues: getInitialOptions({ lastOptions, event, cars, setups }) });
-  const startType = useWatch({ name: 'startType', control: form.control });
+  const options = useWatch({ control: form.control });
 
   const handleStart = (timestamp) => {
     timerClock.alignWithWallClock();
@@ -46,11 +46,16 @@ const ReadyTimer = ({ event, onLapsTyped }) => {
         <Form form={form}>
           <TimerOptionFields />
         </Form>
-        <TypeLapsButton label="Enter laps by hand" event={event} onSaved={onLapsTyped} />
+        <TypeLapsButton
+          label="Enter laps by hand"
+          event={event}
+          timerOptions={options}
+          onSaved={onLapsTyped}
+        />
       </ScrollView>
       <TimerButton
         label="Start"
-        message={START_MESSAGES[startType]}
+        message={START_MESSAGES[options.startType]}
         style={styles.startButton}
         onTouchDown={handleStart}
       />

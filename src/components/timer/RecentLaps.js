@@ -16,7 +16,7 @@ const describeGap = (gapMs) => {
   return gapMs === 0 ? 'Best' : formatLapGap(gapMs);
 };
 
-const LapRow = ({ lap: { number, ms, gapMs }, action }) => (
+const RecentLapRow = ({ lap: { number, ms, gapMs }, action }) => (
   <View style={styles.row}>
     <Text variant="caption" color="secondaryText" style={styles.number}>
       {`Lap ${number}`}
@@ -51,7 +51,7 @@ const RecentLaps = ({ run, rowCount, onUndo }) => {
           </View>
         )}
         {recentLaps.map((lap, index) => (
-          <LapRow key={index} lap={lap} action={index === 0 && undoButton} />
+          <RecentLapRow key={index} lap={lap} action={index === 0 && undoButton} />
         ))}
       </RowGroup>
     </View>

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/layout';
 import { analyzeLaps, computePace, computeResult } from '../../domain/lapAnalysis';
 import { compareLastLap } from '../../domain/timer/timerFigures';
 import { formatLapGap, formatLapTime, formatResult, MISSING_FIGURE } from '../../utils/lapTimes';
+import { useFigureRowVariant } from '../analysis/figureVariants';
 import Figure from '../ui/Figure';
 
 const getGapFigure = ({ gapMs, isNewBest }) => {
@@ -27,24 +28,27 @@ const getPaceFigure = ({ session, laps }) => {
 
 const RunFigures = ({ run }) => {
   const comparison = compareLastLap(run.laps);
-  const layoutProps = { align: 'center', style: styles.figure };
+  const lastLapText = formatLapTime(comparison.lastMs);
+  const paceFigure = getPaceFigure(run);
+  const variant = useFigureRowVariant([lastLapText, paceFigure.value]);
+  const layoutProps = { variant, align: 'center', style: styles.figure };
 
   return (
     <View style={styles.row}>
       <Figure
         label="Last lap"
-        value={formatLapTime(comparison.lastMs)}
+        value={lastLapText}
         color={comparison.isNewBest ? 'bestLap' : 'text'}
         {...layoutProps}
       />
       <Figure {...getGapFigure(comparison)} {...layoutProps} />
-      <Figure {...getPaceFigure(run)} {...layoutProps} />
+      <Figure {...paceFigure} {...layoutProps} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginBottom: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.md },
   figure: { flexGrow: 1, flexShrink: 1 },
 });
 

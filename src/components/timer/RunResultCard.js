@@ -1,30 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-
 import useSessionReport from '../../hooks/useSessionReport';
-import { formatConsistency, formatLapTime, formatResult } from '../../utils/lapTimes';
+import { formatResult } from '../../utils/lapTimes';
+import { useResultVariant } from '../analysis/figureVariants';
+import KeyFigures from '../analysis/KeyFigures';
 import FlagCard from '../racing/FlagCard';
 import Figure from '../ui/Figure';
 
 const RunResultCard = ({ session }) => {
   const { analysis, result } = useSessionReport(session);
-
-  const figures = (
-    <View style={styles.figures}>
-      <Figure label="Best lap" value={formatLapTime(analysis.bestMs)} color="bestLap" />
-      <Figure label="Average" value={formatLapTime(analysis.averageMs)} />
-      <Figure label="Consistency" value={formatConsistency(analysis.consistencyPercent)} />
-    </View>
-  );
+  const resultText = formatResult(result);
+  const resultVariant = useResultVariant(resultText);
 
   return (
-    <FlagCard artworkWidth="22%" footer={figures}>
-      <Figure label="Laps / time" value={formatResult(result)} variant="figureLarge" isOnBrand />
+    <FlagCard artworkWidth="22%" footer={<KeyFigures analysis={analysis} />}>
+      <Figure label="Laps / time" value={resultText} variant={resultVariant} isOnBrand />
     </FlagCard>
   );
 };
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', justifyContent: 'space-between' },
-});
 
 export default RunResultCard;

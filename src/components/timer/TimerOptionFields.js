@@ -5,21 +5,16 @@ import { SESSION_TYPES } from '../../constants/racing';
 import { formatClockTime } from '../../domain/timer/timerFigures';
 import { needsFuel } from '../../domain/timer/timerOptions';
 import { useRecord } from '../../hooks/useRecords';
-import { formatCount } from '../../utils/text';
 import ChoiceField from '../forms/ChoiceField';
 import FieldRow from '../forms/FieldRow';
 import SelectField from '../forms/SelectField';
 import CarSetupFields from '../racing/CarSetupFields';
+import DurationField from '../racing/DurationField';
 
 const START_TYPES = [
   { value: 'rolling', label: 'Rolling', subtitle: 'The clock starts as the car crosses the line' },
   { value: 'grid', label: 'Grid', subtitle: 'A countdown, then a standing start' },
 ];
-
-const DURATIONS = [...range(1, 11), 12, 15, 20, 25, 30, 40, 45, 60].map((minutes) => ({
-  value: minutes * 60,
-  label: formatCount(minutes, 'minute'),
-}));
 
 const FUEL_INTERVALS = [...range(3, 12, 0.5), 12, 15, 20, 30].map((minutes) => ({
   value: minutes * 60,
@@ -34,15 +29,10 @@ const TimerOptionFields = () => {
     <>
       <ChoiceField name="sessionType" label="Type" options={SESSION_TYPES} isLabelHidden />
       <FieldRow>
-        <SelectField
-          name="durationSeconds"
-          label="Length"
-          options={DURATIONS}
-          noneLabel="No limit"
-        />
+        <DurationField />
         <SelectField name="startType" label="Start" options={START_TYPES} />
       </FieldRow>
-      <CarSetupFields />
+      <CarSetupFields isInline />
       {needsFuel(car) && (
         <SelectField
           name="fuelIntervalSeconds"

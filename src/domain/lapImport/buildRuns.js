@@ -1,6 +1,6 @@
 // The checks that apply to every format: the order of lap numbers and the range of times.
 import { isFirstLapPartial } from './gridStart';
-import { MAX_LAP_MS, MIN_LAP_MS } from './limits';
+import { MAX_LAP_MS, MIN_LAP_MS } from '../lapLimits';
 import { createLineError } from './sourceText';
 import { isIntegerText } from './timeText';
 

@@ -1,7 +1,7 @@
 // Tells lap times from running totals where no heading does.
 import { min, pairs, quantileSorted, range, sort, sum } from 'd3-array';
 
-import { MIN_LAP_MS } from './limits';
+import { MIN_LAP_MS } from '../lapLimits';
 import { createLineError } from './sourceText';
 
 // Stopwatches round the lap and the total separately, some to tenths.

@@ -1,8 +1,10 @@
 import { applyGridStart, isFirstLapPartial } from './gridStart';
-import { MIN_LAP_MS } from './limits';
 import { MAX_SESSION_LAP_COUNT } from '../../constants/laps';
 import { formatLapTime } from '../../utils/lapTimes';
 import { formatNumber } from '../../utils/numbers';
+import { computeResult } from '../lapAnalysis';
+import { MIN_LAP_MS } from '../lapLimits';
+import { DURATION_MINUTES } from '../timingSessions';
 
 const getPlanErrorMessage = ({ laps, newLaps, canStartFromGrid }) => {
   if (laps.length > MAX_SESSION_LAP_COUNT) {
@@ -48,4 +50,15 @@ export const planImport = (run, target, gridStartChoice) => {
     isGridStart,
   };
   return { ...plan, errorMessage: getPlanErrorMessage(plan) };
+};
+
+/** A heat ends with the first crossing after time is up, so its length falls within its last lap. */
+export const inferDurationSeconds = ({ firstCrossing, laps }, sessionType) => {
+  if (sessionType === 'practice') return null;
+  const { totalMs } = computeResult(firstCrossing, laps);
+  const lastLapStartMs = totalMs - laps.at(-1).ms;
+  const minutes = DURATION_MINUTES.find(
+    (candidate) => lastLapStartMs < candidate * 60_000 && candidate * 60_000 <= totalMs,
+  );
+  return minutes ? minutes * 60 : null;
 };

@@ -1,4 +1,4 @@
-import { MAX_LAP_MS, MIN_LAP_MS } from './limits';
+import { MAX_LAP_MS, MIN_LAP_MS } from '../lapLimits';
 import { isIntegerText, parseTimeText } from './timeText';
 
 /** Splits `ms`, which may be null, into the texts of the minutes and seconds inputs. */

@@ -2,7 +2,7 @@
 // A lap is the difference of two whole-millisecond times, so rounding does not accumulate.
 import { MAX_SESSION_LAP_COUNT } from '../../constants/laps';
 import { computeResult } from '../lapAnalysis';
-import { MAX_LAP_MS, MIN_LAP_MS } from '../lapImport/limits';
+import { MAX_LAP_MS, MIN_LAP_MS } from '../lapLimits';
 import { computeRunMinutes } from '../timingSessions';
 
 /**

@@ -22,6 +22,7 @@ import SessionFormSheet from '../../components/racing/SessionFormSheet';
 import EmptyView from '../../components/ui/EmptyView';
 import LoadingView from '../../components/ui/LoadingView';
 import { buildLapRows, prependFirstCrossingRow } from '../../domain/lapRows';
+import { listFigures } from '../../domain/sessionFigures';
 import { getVenueKey } from '../../domain/sessionHistory';
 import { useIsTableLoaded, useRecord } from '../../hooks/useRecords';
 import useSessionReport from '../../hooks/useSessionReport';
@@ -56,12 +57,18 @@ const SessionAnalysis = ({ session, navigation }) => {
     },
   ];
 
+  const figures = listFigures(analysis);
   const summary = (
     <>
-      <FigureGrid analysis={analysis} />
+      <FigureGrid figures={figures.filter(({ isOptional }) => !isOptional)} analysis={analysis} />
       <PersonalBestCard report={report} onPress={openProgress} />
       <SessionChart lapRows={lapRows} analysis={analysis} />
       <TimeLostNotice session={session} lapRows={lapRows} analysis={analysis} />
+      <FigureGrid
+        figures={figures.filter(({ isOptional }) => isOptional)}
+        analysis={analysis}
+        hasLongLabels
+      />
     </>
   );
 

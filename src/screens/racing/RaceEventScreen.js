@@ -1,9 +1,9 @@
 import { faPaste } from '@fortawesome/free-solid-svg-icons/faPaste';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
-import { sort } from 'd3-array';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import ChecklistCard from '../../components/checklists/ChecklistCard';
 import AddLapsSheet from '../../components/lapImport/AddLapsSheet';
@@ -17,8 +17,11 @@ import SessionRow from '../../components/racing/SessionRow';
 import ReminderRows from '../../components/reminders/ReminderRows';
 import Button from '../../components/ui/Button';
 import EmptyView from '../../components/ui/EmptyView';
+import { formatPosition, sortSessionsNewestFirst } from '../../domain/timingSessions';
 import useOpenSession from '../../hooks/useOpenSession';
 import { useRecord, useRecords, useRecordsByField } from '../../hooks/useRecords';
+import { selectRecordingSession } from '../../store/timer/timerSelectors';
+import { joinDetails } from '../../utils/text';
 
 const RaceEventScreen = ({ navigation, route }) => {
   const { eventId } = route.params;
@@ -26,13 +29,13 @@ const RaceEventScreen = ({ navigation, route }) => {
   const event = useRecord('raceEvents', eventId);
   const sessions = useRecordsByField('timingSessions', 'eventId', eventId);
   const cars = useRecords('cars');
+  const isRecording = useSelector((state) => Boolean(selectRecordingSession(state)));
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const openEventForm = () => setOpenSheet('event');
 
   if (!event) return <MissingRecordScreen table="raceEvents" noun="event" />;
 
-  const latestSessionsFirst = sort(sessions, ({ startedAt }) => startedAt).reverse();
   const getOtherCarName = ({ carId }) =>
     carId === event.carId ? undefined : cars.find(({ id }) => id === carId)?.name;
 
@@ -50,8 +53,8 @@ const RaceEventScreen = ({ navigation, route }) => {
             onPress={() => setOpenSheet('laps')}
           />
           <Button
-            label="Start timing"
-            icon={faPlay}
+            label={isRecording ? 'Open timer' : 'Start timing'}
+            icon={isRecording ? faStopwatch : faPlay}
             variant="highlight"
             style={styles.mainButton}
             onPress={() => navigation.navigate('Timer', { eventId })}
@@ -70,11 +73,11 @@ const RaceEventScreen = ({ navigation, route }) => {
             />
           </>
         }
-        sections={[{ key: 'sessions', title: 'Sessions', data: latestSessionsFirst }]}
+        sections={[{ key: 'sessions', title: 'Sessions', data: sortSessionsNewestFirst(sessions) }]}
         renderRow={(session) => (
           <SessionRow
             session={session}
-            detail={getOtherCarName(session)}
+            detail={joinDetails(formatPosition(session.finishPosition), getOtherCarName(session))}
             onPress={() => openSession(session)}
           />
         )}

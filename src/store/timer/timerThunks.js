@@ -28,7 +28,7 @@ import {
   saveEdits,
   updateRecord,
 } from '../records/recordThunks';
-import { selectFinishedSessions } from '../sessionSelectors';
+import { selectVenueOfDay } from '../sessionSelectors';
 import { selectIsTableLoaded } from '../sync/syncSlice';
 
 export const MUTED_KEY = 'isTimerMuted';
@@ -42,14 +42,6 @@ export const announceText =
 const updateRecording = (sessionId, fields) => (dispatch, getState) => {
   const recording = { ...selectRecording(getState(), sessionId), ...fields, sessionId };
   dispatch(deviceValuesChanged({ [RECORDING_KEY]: recording }));
-};
-
-/** A driver stays at one track for the day, so a practice takes the venue of the run before it. */
-const selectVenueOfDay = (state, timeMs) => {
-  const [previousSession] = selectFinishedSessions(state);
-  return previousSession && toDateString(previousSession.startedAt) === toDateString(timeMs)
-    ? previousSession.venue
-    : null;
 };
 
 /** Starts a session at `timeMs`, unless this device already times one. `event` is optional. */
@@ -66,7 +58,7 @@ export const startRun = (event, options, timeMs) => (dispatch, getState) => {
       startedAt: startFields.startedAt,
       carId: car?.id,
       setup: selectRecord(state, 'setups', options.setupId),
-      venue: selectVenueOfDay(state, timeMs),
+      venue: selectVenueOfDay(state, toDateString(timeMs)),
     },
     selectRecords(state, 'timingSessions'),
   );

@@ -1,4 +1,4 @@
-import { planImport } from '../../../src/domain/lapImport/importPlan';
+import { inferDurationSeconds, planImport } from '../../../src/domain/lapImport/importPlan';
 import { isFirstLapPartial } from '../../../src/domain/parseLapTimes';
 
 const NO_CROSSING = { firstCrossingMs: null, firstCrossingIsLap: false };
@@ -69,4 +69,16 @@ test.each([
   expect(planImport(buildRun([20000]), buildTarget(lapCount), null).errorMessage).toBe(
     expectedMessage,
   );
+});
+
+test.each([
+  [[290_000, 20_000], 'qualifier', 300],
+  [[280_000, 20_000], 'final', 300],
+  [[270_000, 20_000], 'qualifier', null],
+  [[300_000, 20_000], 'qualifier', null],
+  [[290_000, 20_000], 'practice', null],
+])('inferDurationSeconds of %j in a %s is %p', (lapTimesMs, sessionType, expected) => {
+  const plan = planImport(buildRun(lapTimesMs), EMPTY_TARGET, false);
+
+  expect(inferDurationSeconds(plan, sessionType)).toBe(expected);
 });

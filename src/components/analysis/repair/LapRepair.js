@@ -7,7 +7,7 @@ import InsertLapSheet from './InsertLapSheet';
 import LapMenuSheet from './LapMenuSheet';
 import MergeLapsDialog from './MergeLapsDialog';
 import SplitLapSheet from './SplitLapSheet';
-import { saveRepairedRun } from '../../../store/lapRepairThunks';
+import { saveRepairedRun } from '../../../store/lapThunks';
 
 const STEP_COMPONENTS = {
   menu: LapMenuSheet,

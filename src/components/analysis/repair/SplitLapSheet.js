@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
-import RECORD_FIELDS from '../../../constants/recordFields.json';
 import { getFirstLapNumber } from '../../../domain/lapAnalysis';
+import { MIN_LAP_MS } from '../../../domain/lapLimits';
 import { getTimeLimits, splitLap } from '../../../domain/lapRepair';
 import { formatLapTime } from '../../../utils/lapTimes';
 import RowGroup from '../../cards/RowGroup';
@@ -25,7 +25,7 @@ const SplitPreview = ({ run, row, maxFirstPartMs }) => {
 };
 
 const SplitLapSheet = ({ run, row, onSave, onClose }) => {
-  const maxFirstPartMs = row.ms - RECORD_FIELDS.laps.ms.minimum;
+  const maxFirstPartMs = row.ms - MIN_LAP_MS;
 
   const validateFirstPart = (firstPartMs) =>
     firstPartMs <= maxFirstPartMs ||

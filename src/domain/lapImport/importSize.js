@@ -1,7 +1,4 @@
-import RECORD_FIELDS from '../../constants/recordFields.json';
 import CodedError from '../../utils/CodedError';
-
-export const { minimum: MIN_LAP_MS, maximum: MAX_LAP_MS } = RECORD_FIELDS.laps.ms;
 
 const MAX_IMPORT_SIZE = 2_000_000;
 
