@@ -3,11 +3,7 @@ import { index, sort } from 'd3-array';
 
 import { selectRecords, selectRecordsByField } from './records/recordSelectors';
 import { analyzeLaps, findBestLapMs } from '../domain/lapAnalysis';
-import {
-  computePersonalBestGains,
-  getSessionVenue,
-  groupSessionsByVenue,
-} from '../domain/sessionHistory';
+import { getSessionVenue, groupSessionsByVenue } from '../domain/sessionHistory';
 import { sortSessionsNewestFirst } from '../domain/timingSessions';
 import { toDateString } from '../utils/dates';
 
@@ -74,7 +70,13 @@ export const selectPersonalBestGainMs = (state, session) => {
   const venue = selectSessionsByVenue(state, 'carId', session.carId).find(({ sessions }) =>
     sessions.includes(session),
   );
-  if (!venue) return null;
-  const history = venue.sessions.slice(venue.sessions.indexOf(session));
-  return computePersonalBestGains(history.map(({ id }) => selectBestLapMs(state, id)))[0];
+  const bestMs = selectBestLapMs(state, session.id);
+  if (!venue || bestMs === null) return null;
+
+  let previousBestMs = Infinity;
+  for (const { id } of venue.sessions.slice(venue.sessions.indexOf(session) + 1)) {
+    previousBestMs = Math.min(previousBestMs, selectBestLapMs(state, id) ?? Infinity);
+    if (previousBestMs <= bestMs) return null;
+  }
+  return previousBestMs === Infinity ? null : previousBestMs - bestMs;
 };

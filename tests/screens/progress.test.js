@@ -77,6 +77,14 @@ test('does not mark the first session at a venue', async () => {
   expect(screen.queryByText('New personal best')).toBeNull();
 });
 
+test('does not mark a session that beat only the one before it', async () => {
+  await openCarWithSessions(SESSIONS.map((session) => ({ ...session, venue: 'Hilltop' })));
+
+  await pressButton(/^Final/);
+
+  expect(screen.queryByText('New personal best')).toBeNull();
+});
+
 test("shows a setup's average lap per venue", async () => {
   await openCarWithSessions(SESSIONS);
   await pressButton(/^Setup: Kit setup/);

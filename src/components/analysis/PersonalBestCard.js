@@ -1,4 +1,5 @@
 import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectPersonalBestGainMs } from '../../store/sessionSelectors';
@@ -9,7 +10,11 @@ import ListRow from '../ui/ListRow';
 
 /** Renders nothing unless the session beat every earlier one of its car at its venue. */
 const PersonalBestCard = ({ report: { session, venue }, onPress }) => {
-  const gainMs = useSelector((state) => selectPersonalBestGainMs(state, session));
+  // The search can read the laps of every earlier session, so it follows the screen's first render.
+  const isMounted = useDeferredValue(true, false);
+  const gainMs = useSelector((state) =>
+    isMounted ? selectPersonalBestGainMs(state, session) : null,
+  );
   if (gainMs === null) return null;
 
   return (
