@@ -15,9 +15,10 @@ const TWO_COLUMN_WIDTHS = ['50%', '50%'];
 /** Shows `figures` of `analysis`. It renders nothing without figures. */
 const FigureGrid = ({ figures, analysis, hasLongLabels = false }) => {
   const isNarrow = useScaledWindowWidth() < MIN_THREE_COLUMN_WIDTH;
-  const columnWidths = isNarrow || hasLongLabels ? TWO_COLUMN_WIDTHS : THREE_COLUMN_WIDTHS;
+  const hasTwoColumns = isNarrow || hasLongLabels;
+  const columnWidths = hasTwoColumns ? TWO_COLUMN_WIDTHS : THREE_COLUMN_WIDTHS;
   const texts = figures.map(({ key, formatValue }) => formatValue(analysis[key]));
-  const variant = useFigureRowVariant(texts);
+  const rowVariant = useFigureRowVariant(texts);
   if (figures.length === 0) return null;
 
   return (
@@ -27,7 +28,7 @@ const FigureGrid = ({ figures, analysis, hasLongLabels = false }) => {
           key={key}
           label={label}
           value={texts[index]}
-          variant={variant}
+          variant={hasTwoColumns ? 'figure' : rowVariant}
           color={color}
           explanation={explanation}
           missingReason={
