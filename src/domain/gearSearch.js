@@ -13,15 +13,21 @@ const entriesByItem = new WeakMap();
 export const getGearCategory = (item) =>
   categoriesByValue.get(item.category) ?? OTHER_GEAR_CATEGORY;
 
-const buildIndexEntry = (item) => {
-  const name = normalizeText(item.name);
-  return {
-    item,
-    category: getGearCategory(item).value,
-    // Padding sorts "Pack 2" before "Pack 10".
-    sortKey: name.replace(/\d+/g, (digits) => digits.padStart(SORTED_NUMBER_LENGTH, '0')),
-    searchText: `${name} ${normalizeText(`${item.location ?? ''} ${item.notes ?? ''}`)}`,
-  };
+const buildIndexEntry = (item) => ({
+  item,
+  category: getGearCategory(item).value,
+  // Padding sorts "Pack 2" before "Pack 10".
+  sortKey: normalizeText(item.name).replace(/\d+/g, (digits) =>
+    digits.padStart(SORTED_NUMBER_LENGTH, '0'),
+  ),
+  searchText: null,
+});
+
+/** Built at the first search, so that opening the list does not normalize every note. */
+const getSearchText = (entry) => {
+  const { name, location, notes } = entry.item;
+  entry.searchText ??= normalizeText(`${name} ${location ?? ''} ${notes ?? ''}`);
+  return entry.searchText;
 };
 
 const getIndexEntry = (item) => {
@@ -48,6 +54,8 @@ export const searchGear = (index, { query, category }) => {
     .map(({ value, label, entries }) => ({
       key: value,
       title: label,
-      data: entries.filter((entry) => isMatch(entry.searchText)).map((entry) => entry.item),
+      data: entries
+        .filter((entry) => query === '' || isMatch(getSearchText(entry)))
+        .map((entry) => entry.item),
     }));
 };

@@ -8,8 +8,9 @@ import { LOG_CATEGORIES } from '../../constants/garage';
 import RECORD_FIELDS from '../../constants/recordFields.json';
 import { listPartSuggestions, listTitleSuggestions } from '../../domain/garage/logValues';
 import { formatMinutes, sumSessionMinutesOnDate } from '../../domain/garage/runTime';
-import { useRecords, useRecordsByField } from '../../hooks/useRecords';
+import { useRecordsByField } from '../../hooks/useRecords';
 import { selectUser } from '../../store/auth/authSlice';
+import { selectLogsByRelevance } from '../../store/garage/garageSelectors';
 import ChoiceField from '../forms/ChoiceField';
 import DateField from '../forms/DateField';
 import FieldRow from '../forms/FieldRow';
@@ -37,14 +38,14 @@ const SessionMinutesNotice = ({ carId }) => {
 
 const LogFields = ({ car, afterTitle }) => {
   const { currency } = useSelector(selectUser);
-  const logs = useRecords('maintenanceLogs');
+  const sortedLogs = useSelector((state) => selectLogsByRelevance(state, car.id));
   const category = useWatch({ name: 'category' });
   const suggestions = useMemo(
     () => ({
-      titles: listTitleSuggestions({ logs, car, category }),
-      parts: listPartSuggestions({ logs, car, category }),
+      titles: listTitleSuggestions({ sortedLogs, car, category }),
+      parts: listPartSuggestions({ sortedLogs, category }),
     }),
-    [logs, car, category],
+    [sortedLogs, car, category],
   );
 
   return (

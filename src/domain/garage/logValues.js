@@ -51,28 +51,26 @@ export const buildReminderLogValues = ({ title, logId }, carLogs) => {
   };
 };
 
-/** Puts the logs of `car` first, and within each group the latest first. */
-const sortByRelevance = (logs, car) =>
+/** Puts the logs of `carId` first, and within each group the latest first. */
+export const sortLogsByRelevance = (logs, carId) =>
   sort(
     logs,
     (first, second) =>
-      descending(first.carId === car.id, second.carId === car.id) ||
+      descending(first.carId === carId, second.carId === carId) ||
       descending(first.date, second.date),
   );
 
 /** Returns the driver's earlier titles in `category`, then the common ones for the power type. */
-export const listTitleSuggestions = ({ logs, car, category }) => {
-  const categoryLogs = logs.filter((log) => log.category === category);
+export const listTitleSuggestions = ({ sortedLogs, car, category }) => {
+  const categoryLogs = sortedLogs.filter((log) => log.category === category);
   const { [car.powerType]: powerTypeTitles = [], any } = COMMON_LOG_TITLES[category];
-  const earlierTitles = sortByRelevance(categoryLogs, car).map(({ title }) => title);
-  return [...new Set([...earlierTitles, ...powerTypeTitles, ...any])];
+  return [...new Set([...categoryLogs.map(({ title }) => title), ...powerTypeTitles, ...any])];
 };
 
 /** Returns the driver's earlier parts, those used in `category` first. */
-export const listPartSuggestions = ({ logs, car, category }) => {
-  const logsWithParts = logs.filter(({ parts }) => parts.length > 0);
-  const orderedLogs = sort(sortByRelevance(logsWithParts, car), (log) => log.category !== category);
-  return [...new Set(orderedLogs.flatMap(({ parts }) => parts))];
+export const listPartSuggestions = ({ sortedLogs, category }) => {
+  const categoryLogs = sortedLogs.filter((log) => log.category === category);
+  return [...new Set([...categoryLogs, ...sortedLogs].flatMap(({ parts }) => parts))];
 };
 
 /** Appends `part` unless it is null or already listed. */

@@ -1,10 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { buildHistory } from '../../domain/garage/history';
+import { sortLogsByRelevance } from '../../domain/garage/logValues';
 import { sumRunMinutes } from '../../domain/garage/runTime';
 import { selectRecords, selectRecordsByField } from '../records/recordSelectors';
 
 const getRunMinutes = weakMapMemoize(sumRunMinutes);
+
+const getLogsByRelevance = weakMapMemoize(sortLogsByRelevance);
 
 const getHistory = weakMapMemoize((logs, sessions, setups, allEvents, carId) =>
   buildHistory({ carId, logs, sessions, setups, allEvents }),
@@ -12,6 +15,10 @@ const getHistory = weakMapMemoize((logs, sessions, setups, allEvents, carId) =>
 
 export const selectCarLogs = (state, carId) =>
   selectRecordsByField(state, 'maintenanceLogs', 'carId', carId);
+
+/** Selects the logs of every car, in the order in which they are suggested for `carId`. */
+export const selectLogsByRelevance = (state, carId) =>
+  getLogsByRelevance(selectRecords(state, 'maintenanceLogs'), carId);
 
 export const selectCarSessions = (state, carId) =>
   selectRecordsByField(state, 'timingSessions', 'carId', carId);

@@ -2,6 +2,7 @@ import {
   buildReminderLogValues,
   listPartSuggestions,
   listTitleSuggestions,
+  sortLogsByRelevance,
 } from '../../../src/domain/garage/logValues';
 import { buildStoredRecord } from '../../support/storedRecord';
 
@@ -16,7 +17,9 @@ test.each([
   ['nitro', 'transmission', 'Clutch bearings'],
   ['electric', 'tires', 'New tires'],
 ])('the first title for a %s car in %s is "%s"', (powerType, category, expectedTitle) => {
-  expect(listTitleSuggestions({ logs: [], car: { powerType }, category })[0]).toBe(expectedTitle);
+  expect(listTitleSuggestions({ sortedLogs: [], car: { powerType }, category })[0]).toBe(
+    expectedTitle,
+  );
 });
 
 test('suggests this car’s latest titles, then other cars’, then common ones', () => {
@@ -27,7 +30,8 @@ test('suggests this car’s latest titles, then other cars’, then common ones'
     buildLog({ title: 'Other category', category: 'tires' }),
   ];
 
-  const titles = listTitleSuggestions({ logs, car: CAR, category: 'service' });
+  const sortedLogs = sortLogsByRelevance(logs, CAR.id);
+  const titles = listTitleSuggestions({ sortedLogs, car: CAR, category: 'service' });
 
   expect(titles.slice(0, 4)).toEqual(['Newer', 'Older', 'Other car', 'Brake pads']);
 });
@@ -38,7 +42,7 @@ test('suggests each earlier part once, those of the category first', () => {
     buildLog({ parts: ['P3 plug', 'Bearing'], category: 'engine' }),
   ];
 
-  expect(listPartSuggestions({ logs, car: CAR, category: 'engine' })).toEqual([
+  expect(listPartSuggestions({ sortedLogs: logs, category: 'engine' })).toEqual([
     'P3 plug',
     'Bearing',
     'O-ring',
