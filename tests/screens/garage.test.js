@@ -53,6 +53,13 @@ describe('the car screen', () => {
     expect(screen.queryByText('Shock rebuild')).toBeNull();
   });
 
+  test('shows an earlier year only in the month heading', async () => {
+    await openCar({ maintenanceLogs: [buildLog({ date: '2025-10-30' })] });
+
+    expect(screen.getByText('October 2025')).toBeOnTheScreen();
+    expect(screen.getByText('Oct 30 · Servicing')).toBeOnTheScreen();
+  });
+
   test('finds an entry by one of its parts', async () => {
     await openCar({
       maintenanceLogs: [buildLog(), buildLog({ title: 'Clutch', parts: ['5×10 bearing'] })],

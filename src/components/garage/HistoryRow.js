@@ -10,7 +10,7 @@ import { compareSetupValues } from '../../domain/setups';
 import useOpenSession from '../../hooks/useOpenSession';
 import useUnits from '../../hooks/useUnits';
 import { selectUser } from '../../store/auth/authSlice';
-import { formatShortDate } from '../../utils/dates';
+import { formatDayOfYear } from '../../utils/dates';
 import { formatMoney, toMinorUnits } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import SessionRow from '../racing/SessionRow';
@@ -25,7 +25,7 @@ const LogEntryRow = ({ entry: { record: log }, onOpenLog }) => {
       icon={icon}
       title={log.title}
       subtitle={joinDetails(
-        formatShortDate(log.date),
+        formatDayOfYear(log.date),
         label,
         log.runMinutes && formatMinutes(log.runMinutes),
         log.photoPaths.length && formatCount(log.photoPaths.length, 'photo'),
@@ -43,7 +43,7 @@ const SessionEntryRow = ({ entry: { record: session, title, date, venue } }) => 
     <SessionRow
       session={session}
       title={title}
-      detail={joinDetails(formatShortDate(date), !session.eventId && venue)}
+      detail={joinDetails(formatDayOfYear(date), !session.eventId && venue)}
       onPress={() => openSession(session)}
     />
   );
@@ -56,7 +56,7 @@ const EventEntryRow = ({ entry: { id, title, date, venue } }) => {
     <ListRow
       icon={faFlagCheckered}
       title={title}
-      subtitle={joinDetails(formatShortDate(date), venue ?? 'Race event')}
+      subtitle={joinDetails(formatDayOfYear(date), venue ?? 'Race event')}
       onPress={() => navigation.navigate('RaceEvent', { eventId: id })}
     />
   );
@@ -75,7 +75,7 @@ const SetupEntryRow = ({ entry: { record: setup, date, previousSetup } }) => {
       icon={faSliders}
       title={`Setup: ${setup.name}`}
       subtitle={joinDetails(
-        formatShortDate(date),
+        formatDayOfYear(date),
         changeCount && formatCount(changeCount, 'change'),
       )}
       onPress={() => navigation.navigate('Setup', { setupId: setup.id })}

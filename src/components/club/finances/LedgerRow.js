@@ -1,13 +1,10 @@
 import { View } from 'react-native';
 
 import { formatLedgerAmount, getLedgerCategory } from '../../../domain/club/ledger';
-import { createDateFormatter } from '../../../utils/dates';
+import { formatDayOfYear } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import ListRow from '../../ui/ListRow';
 import Text from '../../ui/Text';
-
-// The section heading shows the year.
-const formatDay = createDateFormatter({ day: 'numeric', month: 'short' });
 
 const LedgerRow = ({ row: { entry, signedAmount, balance }, currency, onPress }) => {
   const category = getLedgerCategory(entry.category);
@@ -18,7 +15,7 @@ const LedgerRow = ({ row: { entry, signedAmount, balance }, currency, onPress })
     <ListRow
       icon={category.icon}
       title={entry.note || category.label}
-      subtitle={joinDetails(formatDay(entry.date), entry.note && category.label)}
+      subtitle={joinDetails(formatDayOfYear(entry.date), entry.note && category.label)}
       trailing={
         <View>
           <Text variant="figureSmall" color={isIncome ? 'faster' : 'text'} align="right">
