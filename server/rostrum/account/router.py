@@ -57,9 +57,7 @@ def download_export(
         session, user_id=identity.user_id, file_directory=settings.file_directory
     )
     disposition = f'attachment; filename="rostrum-export-{get_current_time().date()}.zip"'
-    return ZipResponse(
-        chunks, headers={"Content-Disposition": disposition, "Cache-Control": "no-store"}
-    )
+    return ZipResponse(chunks, headers={"Content-Disposition": disposition})
 
 
 @router.post("/deletion", status_code=204)

@@ -45,5 +45,5 @@ def download_file(
     return FileResponse(
         content_path,
         media_type=stored_file.mime_type,
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )

@@ -12,9 +12,6 @@ import Card from '../cards/Card';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 
-// A file name holds 255 bytes, and a character takes up to 4.
-const MAX_FILE_STEM_LENGTH = 50;
-
 const GearLabelCard = ({ item }) => {
   const { printing, sharing } = useServices();
   const labelRef = useRef(null);
@@ -22,7 +19,7 @@ const GearLabelCard = ({ item }) => {
 
   const shareLabel = async () =>
     sharing.shareFile({
-      fileName: `QR ${[...item.name].slice(0, MAX_FILE_STEM_LENGTH).join('')}.png`,
+      fileName: `QR ${item.name}.png`,
       mimeType: 'image/png',
       content: await labelRef.current.exportPng(),
       encoding: 'base64',
