@@ -4,20 +4,14 @@ import FieldFrame from './FieldFrame';
 import ChipGroup from '../ui/ChipGroup';
 
 /** Holds the `value` of one of a few `options`, shown as chips. */
-const ChoiceField = ({ name, label, hint, options, isLabelHidden = false, isScrollable }) => {
+const ChoiceField = ({ name, label, hint, options, isLabelHidden = false }) => {
   const {
     field: { value, onChange },
   } = useController({ name });
 
   return (
     <FieldFrame label={isLabelHidden ? null : label} hint={hint}>
-      <ChipGroup
-        label={label}
-        options={options}
-        value={value}
-        isScrollable={isScrollable}
-        onChange={onChange}
-      />
+      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );
 };

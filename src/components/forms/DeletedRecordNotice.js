@@ -8,7 +8,7 @@ const DeletedRecordNotice = ({ table, record, noun }) => {
 
   return (
     <Notice tone="danger">
-      {`This ${noun} was deleted on another device, so changes to it can’t be saved.`}
+      {`This ${noun} was deleted on another device, so changes to it can't be saved.`}
     </Notice>
   );
 };
