@@ -111,7 +111,7 @@ test('a weekend raced offline reaches a second device', async ({ account, openDe
     await pressButton(page, 'Back');
   });
 
-  const getSessionRows = (device) => getButton(device, /^(Final|Qualifier 1) Best/);
+  const getSessionRows = (device) => getButton(device, /^(Final P2|Qualifier 1) Best/);
   await expect(getSessionRows(page)).toHaveText([/4\/\d:\d\d\.\d{3}/, /3\/\d:\d\d\.\d{3}/]);
   const expectedRows = await getSessionRows(page).allTextContents();
 

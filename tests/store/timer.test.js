@@ -27,6 +27,9 @@ const restartWithPendingTap = async () => {
 
 const readLapTimes = (device, sessionId) => getLapTimes(selectRun(device.getState(), sessionId));
 
+// An edit starts the sync loop, which must set its next timer while timers are still fake.
+afterEach(() => jest.advanceTimersByTimeAsync(0));
+
 test('a second Start does not create a second session', async () => {
   const { device } = await startPractice();
 
