@@ -23,7 +23,13 @@ const ChartTooltip = ({ title, lines, offset, chartWidth }) => {
             {value}
           </Text>
           {Boolean(note) && (
-            <Text variant="caption" color="onBrandSecondary" numberOfLines={1} style={styles.note}>
+            <Text
+              variant="caption"
+              color="onBrandSecondary"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.note}
+            >
               {note}
             </Text>
           )}

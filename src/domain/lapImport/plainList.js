@@ -4,11 +4,12 @@ import { isCumulativeHeading, isLapTimeHeading, normalizeHeading } from './headi
 import { readPlainListLine } from './plainListLine';
 import {
   rejectAttachedLapNumbers,
+  rejectSplitTimes,
   rejectStrayLapNumbers,
   resolveBareLapNumbers,
 } from './plainListNumbers';
 import { createLineError, isSummaryLabel } from './sourceText';
-import { containsTime } from './timeText';
+import { containsTime, parseTimeText } from './timeText';
 
 const BLANK_OR_RULE = /^[\s,;|"'=_*`:–—-]*$/;
 // "14 laps", "Laps: 14" or "14/5:01.053".
@@ -21,6 +22,10 @@ const LAP_LINE_START = /^(\W{0,3}\d|(laps?|l|(lap ?)?times?)[\s:#]{0,9}\d)/i;
 // A date with an optional time of day, a time of day, or a scale such as "1/10 Buggy".
 const TITLE_NUMBERS =
   /\b(\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-](19|20)\d\d)([ T]\d\d?:\d\d(:\d\d)?)?|\b\d\d?:\d\d(:\d\d)? ?[ap]m\b|\b1\/\d\d?(?= [a-z])/gi;
+// A class that is named after its motor or scale: "17.5 Stock", "13.5T" or "1:8 Buggy".
+const CLASS_NAME =
+  /\b(\d\d?\.5|1:(5|8|10|12)) ?(t|turn|stock|blinky|buggy|truggy|truck|touring)\b/gi;
+const LAP_LABEL_LINE = /^lap ?\d{1,4}:?$/i;
 const COLUMN_SEPARATOR = /[\t;,|]/;
 
 const isSummaryLine = (text) =>
@@ -28,7 +33,7 @@ const isSummaryLine = (text) =>
   (isSummaryLabel(text) && !LABEL_WITHOUT_FIGURE.test(text));
 
 const isTitleLine = (text) => {
-  const remainder = text.replace(TITLE_NUMBERS, '');
+  const remainder = text.replace(TITLE_NUMBERS, '').replace(CLASS_NAME, '');
   return !containsTime(remainder) && !LAP_LINE_START.test(remainder) && !PLACEHOLDER.test(text);
 };
 
@@ -36,6 +41,21 @@ const isLapTimeTitle = (title) => Boolean(title) && isLapTimeHeading(normalizeHe
 
 /** "Sent from my phone" is a footnote, whereas "crash" or "about 21" replaces a time. */
 const isFootnote = (text) => text.includes(' ') && !/\d$/.test(text.replace(TITLE_NUMBERS, ''));
+
+/** A table that is copied on a phone can have "Lap 1" on one line and its time on the next. */
+const joinLapLabelLines = (lines) => {
+  const isLabelAboveTime = (index) =>
+    LAP_LABEL_LINE.test(lines[index]?.text.trim() ?? '') &&
+    parseTimeText(lines[index + 1]?.text.trim() ?? '') !== null;
+
+  return lines
+    .map((line, index) =>
+      isLabelAboveTime(index - 1)
+        ? { ...line, text: `${lines[index - 1].text} ${line.text}` }
+        : line,
+    )
+    .filter((_, index) => !isLabelAboveTime(index));
+};
 
 /** Returns `{title, rows}` per run, where `title` is the `{lineNumber, value}` above it, if any. */
 const splitBlocks = (lines) => {
@@ -89,6 +109,7 @@ const readBlockLaps = ({ title, rows: sourceRows }) => {
   rows.forEach(checkOneTimePerLapNumber);
   const laps = rows.flat();
   rejectStrayLapNumbers(laps);
+  rejectSplitTimes(laps);
   rejectAttachedLapNumbers(laps);
   rejectUnlabeledTotal(laps);
   if (!isLapTimeTitle(title)) rejectCumulativeTimes(laps);
@@ -96,7 +117,7 @@ const readBlockLaps = ({ title, rows: sourceRows }) => {
 };
 
 export const readPlainList = (lines) =>
-  splitBlocks(lines).map((block) => ({
+  splitBlocks(joinLapLabelLines(lines)).map((block) => ({
     label: block.title?.value.replace(/:$/, ''),
     laps: readBlockLaps(block),
   }));

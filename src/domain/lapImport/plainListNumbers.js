@@ -67,3 +67,11 @@ export const rejectAttachedLapNumbers = (laps) => {
   );
   if (laps.length > 1 && isCounting) throw createLineError('attached_lap_number', laps[0]);
 };
+
+/** Throws for "20. 15" among unnumbered times, which would be read as lap 20 in 15 seconds. */
+export const rejectSplitTimes = (laps) => {
+  const splitLap = laps.find((lap) => lap.lapNumber !== undefined && isIntegerText(lap.value));
+  if (splitLap && laps.some((lap) => lap.lapNumber === undefined)) {
+    throw createLineError('ambiguous_number', { ...splitLap, value: String(splitLap.lapNumber) });
+  }
+};

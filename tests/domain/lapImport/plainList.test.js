@@ -58,6 +58,7 @@ test.each([
   '1 20.15 2 19.8 3 21.3',
   'Lap 1: 20.15, lap 2: 19.8, LAP 3:21.3',
   'L1 20.15\n#2 19.8\nLap #3 21.3',
+  'Lap 1\n20.15\nLap 2:\n19.8\nLap 3\n00:21.30',
   '19 20.15\n20 19.8\n21 21.3',
   'Lap 3 21.3\nLap 2 19.8\nLap 1 20.15',
   '0 20.15\n1 19.8\n2 21.3',
@@ -80,6 +81,8 @@ test.each([
   'Laps: 2\n20.15\n19.8',
   '2/0:39.950\n20.15\n19.8',
   'Qualifier 2\n1/10 Buggy 08.05.2027 10:05\n-----\n20.15\n19.8',
+  '17.5 Stock\n20.15\n19.8',
+  '1:8 Buggy, heat 2\n20.15\n19.8',
   '20.15\n19.8\nSent from my phone',
 ])('skips the titles and summary figures in %j', (text) => {
   expect(getLapTimes(text)).toEqual([[20150, 19800]]);
@@ -128,6 +131,7 @@ test.each([
   ['20.15\n20150', 'lap_too_long', 2, '20150'],
   ['20,15,19,80', 'ambiguous_commas', 1, '20,15,19,80'],
   ['20.15\n2 19.8\n3 21.3', 'ambiguous_number', 2, '2'],
+  ['19.8\n20. 15', 'ambiguous_number', 2, '20'],
   ['2 20\n3 21', 'ambiguous_number', 1, '2'],
   ['1,20\n2,21', 'attached_lap_number', 1, '1,20'],
   ['1 20.15 22.4\n2 19.8 23.1', 'several_times', 1, '22.4'],
