@@ -113,7 +113,7 @@ for (const [offset, timezoneId] of [
     await editLogTitle(page, 'First save', 'Second save');
     await editLogTitle(page, 'Second save', 'Third save');
 
-    await expect(getButton(page, /^Third save Mar 1, 2024/)).toBeVisible();
+    await expect(getButton(page, /^Third save Mar 1 ·/)).toBeVisible();
     await expect(page.getByRole('heading', { name: 'March 2024' })).toBeVisible();
     await expect
       .poll(() => account.pullRecords('maintenanceLogs'))
