@@ -21,8 +21,6 @@ const EXCLUDED_BY_STATUS = new Map([
   [STATUS.included, false],
 ]);
 
-const formatSeconds = (ms) => (ms / 1000).toFixed(3);
-
 const getLapStatus = ({ excluded }, isExcluded) => {
   if (excluded === true) return STATUS.excluded;
   if (excluded === false) return STATUS.included;
@@ -48,8 +46,8 @@ export const formatSessionCsv = ({ label, firstCrossingMs = null, firstCrossingI
     ...rows.map(({ ms, status }, index) => [
       label.replace(/\s+/g, ' '),
       firstLapNumber + index,
-      formatSeconds(ms),
-      formatSeconds(totalsMs[index]),
+      ms / 1000,
+      totalsMs[index] / 1000,
       status,
     ]),
   ]);
