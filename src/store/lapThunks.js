@@ -1,4 +1,5 @@
 import { buildDelete, buildInsert, buildUpdate, saveEdits } from './records/recordThunks';
+import { withReminderCorrections } from './reminders/withReminderCorrections';
 import { selectSessionLaps } from './sessionSelectors';
 import { appendLaps } from '../domain/lapRepair';
 import { computeRunMinutes } from '../domain/timingSessions';
@@ -10,7 +11,7 @@ export const saveRepairedRun = (session, laps, { laps: repairedLaps, ...firstCro
   const runMinutes =
     session.runMinutes === null ? null : computeRunMinutes(firstCrossingFields, repairedLaps);
 
-  return saveEdits([
+  const edits = [
     ...laps.filter(({ id }) => !keptLapIds.has(id)).map((lap) => buildDelete('laps', lap)),
     ...repairedLaps.map(({ id, index, ms, excluded }) =>
       id
@@ -18,7 +19,8 @@ export const saveRepairedRun = (session, laps, { laps: repairedLaps, ...firstCro
         : buildInsert('laps', { sessionId: session.id, index, ms, excluded }),
     ),
     buildUpdate('timingSessions', session, { ...firstCrossingFields, runMinutes }),
-  ]);
+  ];
+  return withReminderCorrections(saveEdits(edits));
 };
 
 /** Saves a result of `planImport` as a new session, and returns the session's id. */
@@ -26,17 +28,11 @@ export const insertImportedSession =
   (sessionFields, { firstCrossing, newLaps }) =>
   (dispatch, _, { system }) => {
     const id = system.createId();
-    dispatch(
-      saveEdits([
-        buildInsert('timingSessions', {
-          ...sessionFields,
-          ...firstCrossing,
-          id,
-          state: 'finished',
-        }),
-        ...newLaps.map((lap, index) => buildInsert('laps', { ...lap, sessionId: id, index })),
-      ]),
-    );
+    const edits = [
+      buildInsert('timingSessions', { ...sessionFields, ...firstCrossing, id, state: 'finished' }),
+      ...newLaps.map((lap, index) => buildInsert('laps', { ...lap, sessionId: id, index })),
+    ];
+    dispatch(withReminderCorrections(saveEdits(edits)));
     return id;
   };
 

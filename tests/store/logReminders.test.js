@@ -1,6 +1,7 @@
 import { buildRecord } from '../../dev/recordFactory';
 import { selectCarRunMinutes } from '../../src/store/garage/garageSelectors';
 import { deleteLog, saveLog } from '../../src/store/garage/logThunks';
+import { insertImportedSession } from '../../src/store/lapThunks';
 import { completeReminder, saveReminder } from '../../src/store/reminders/reminderThunks';
 import { toInstant } from '../support/storedRecord';
 import { createAccountWithDevice, createSignedInDevice } from '../support/testDevice';
@@ -80,6 +81,27 @@ describe('a run-time reminder', () => {
 
     expect(garage.getRemainingMinutes()).toBe(120);
   });
+
+  test.each([
+    ['2026-03-01T10:00', 120],
+    ['2026-05-20T13:00', 115],
+  ])(
+    'with an imported session that started at %s has %i minutes left',
+    async (localTime, expectedMinutes) => {
+      const garage = await createGarage();
+      garage.addReminder(RUN_TIME_TRIGGER);
+      const session = {
+        carId: CAR.id,
+        label: 'Final',
+        startedAt: toInstant(localTime),
+        runMinutes: 5,
+      };
+
+      garage.device.dispatch(insertImportedSession(session, { newLaps: [] }));
+
+      expect(garage.getRemainingMinutes()).toBe(expectedMinutes);
+    },
+  );
 
   test('counts a new run although an earlier entry has a future date', async () => {
     const garage = await createGarage();

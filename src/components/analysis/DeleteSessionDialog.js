@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { deleteRecord } from '../../store/records/recordThunks';
+import { withReminderCorrections } from '../../store/reminders/withReminderCorrections';
 import { formatCount } from '../../utils/text';
 import ConfirmDialog from '../modals/ConfirmDialog';
 
@@ -18,7 +19,7 @@ const DeleteSessionDialog = ({ report: { session, result, car }, onClose }) => {
 
   const handleConfirm = () => {
     navigation.goBack();
-    dispatch(deleteRecord('timingSessions', session));
+    dispatch(withReminderCorrections(deleteRecord('timingSessions', session)));
   };
 
   return (

@@ -11,6 +11,7 @@ import EventStateBadge from './EventStateBadge';
 import { formatDatesAndVenue, getEventState } from '../../domain/raceEvents';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import { deleteRecord, updateRecord } from '../../store/records/recordThunks';
+import { withReminderCorrections } from '../../store/reminders/withReminderCorrections';
 import { toDateString } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import Header from '../layout/Header';
@@ -35,7 +36,7 @@ const RaceEventHeader = ({ event, sessionCount, onEdit }) => {
 
   const deleteEvent = () => {
     navigation.goBack();
-    dispatch(deleteRecord('raceEvents', event));
+    dispatch(withReminderCorrections(deleteRecord('raceEvents', event)));
   };
 
   const menuItems = [

@@ -5,6 +5,7 @@ import SessionResultFields from './SessionResultFields';
 import { computeRunMinutes } from '../../domain/timingSessions';
 import { useRecords } from '../../hooks/useRecords';
 import { updateRecord } from '../../store/records/recordThunks';
+import { withReminderCorrections } from '../../store/reminders/withReminderCorrections';
 import { selectSessionLaps } from '../../store/sessionSelectors';
 import FormSheet from '../modals/FormSheet';
 
@@ -24,7 +25,7 @@ const SessionRecordSheet = ({ session, children, ...sheetProps }) => {
     if (values.setupId !== initialSession.setupId || values.carId !== initialSession.carId) {
       fields.setupValues = setups.find(({ id }) => id === values.setupId)?.values ?? null;
     }
-    dispatch(updateRecord('timingSessions', initialSession, fields));
+    dispatch(withReminderCorrections(updateRecord('timingSessions', initialSession, fields)));
   };
 
   return (

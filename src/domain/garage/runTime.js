@@ -15,26 +15,25 @@ export const sumRunMinutes = (records) => sum(records, ({ runMinutes }) => runMi
 export const getRunSortKey = ({ date, createdAt }) =>
   `${min([date, toDateString(createdAt)])} ${createdAt}`;
 
-/** Merges a car's logs and sessions into `{id, sortKey, runMinutes}`, oldest first. */
-export const listRuns = (logs, sessions) => {
-  const sessionRecords = sessions.map((session) => ({ ...session, createdAt: session.startedAt }));
-  const runs = [...logs, ...sessionRecords].map((record) => ({
-    id: record.id,
-    sortKey: getRunSortKey(record),
-    runMinutes: record.runMinutes ?? 0,
-  }));
-  return sort(runs, (run) => run.sortKey);
-};
+export const convertLogToRun = (log) => ({
+  id: log.id,
+  sortKey: getRunSortKey(log),
+  runMinutes: log.runMinutes,
+});
 
-/** Returns the car's run time as it stood at `log`, including that log's own minutes. */
-export const sumRunMinutesThroughLog = (runs, log) => {
-  const logSortKey = getRunSortKey(log);
-  return sumRunMinutes(runs.filter(({ sortKey }) => sortKey <= logSortKey));
-};
+export const convertSessionToRun = ({ id, startedAt, runMinutes }) =>
+  convertLogToRun({ id, createdAt: startedAt, runMinutes });
+
+/** Returns the car's run time as it stood at `sortKey`, including the run with that key. */
+export const sumRunMinutesThrough = (runs, sortKey) =>
+  sumRunMinutes(runs.filter((run) => run.sortKey <= sortKey));
 
 /** Returns the last run that contributed to the first `totalMinutes`, or undefined. */
 export const findLastRunInTotal = (runs, totalMinutes) => {
-  const timedRuns = runs.filter(({ runMinutes }) => runMinutes > 0);
+  const timedRuns = sort(
+    runs.filter((run) => run.runMinutes > 0),
+    (run) => run.sortKey,
+  );
   const runningTotals = cumsum(timedRuns, ({ runMinutes }) => runMinutes);
   return timedRuns[bisectRight(runningTotals, totalMinutes) - 1];
 };

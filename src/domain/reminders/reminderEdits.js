@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
 
 import { pickChangedFields } from '../../utils/objects';
-import { findLastRunInTotal, getRunSortKey } from '../garage/runTime';
+import { findLastRunInTotal, getRunSortKey, sumRunMinutesThrough } from '../garage/runTime';
 
 const DEFAULT_DELAY_DAYS = 7;
 const DEFAULT_TIME_OF_DAY = { hours: 18 };
@@ -92,18 +92,15 @@ const getStartSortKey = ({ logId, createdAt, startRunMinutes }, runs) => {
 
 /**
  * Moves a run-time interval by the change in the minutes that precede it, so that only runs after
- * its start count toward it. `previousRuns` are the car's runs before the edit. `previousLog` is
- * undefined for an insert, and `nextLog` for a delete.
+ * its start count toward it. `previousRuns` and `runs` are the car's, before and after an edit.
  */
-export const buildCorrectionFields = (reminder, { previousRuns, previousLog, nextLog }) => {
+export const buildCorrectionFields = (reminder, previousRuns, runs) => {
   const { startRunMinutes, dueRunMinutes } = reminder;
   if (startRunMinutes === null || dueRunMinutes === null) return {};
 
   const startSortKey = getStartSortKey(reminder, previousRuns);
-  const getPrecedingMinutes = (log) =>
-    log && getRunSortKey(log) <= startSortKey ? (log.runMinutes ?? 0) : 0;
   const offsetMinutes = Math.max(
-    getPrecedingMinutes(nextLog) - getPrecedingMinutes(previousLog),
+    sumRunMinutesThrough(runs, startSortKey) - sumRunMinutesThrough(previousRuns, startSortKey),
     -startRunMinutes,
   );
   return {

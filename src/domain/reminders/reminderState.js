@@ -26,7 +26,7 @@ const getRunTimeProgress = ({ dueRunMinutes, startRunMinutes }, runMinutes) => {
   if (remainingMinutes < 0) {
     return { fraction: 1, text: `${formatMinutes(-remainingMinutes)} overdue` };
   }
-  // The total is below the start after an earlier session was deleted.
+  // The total is below the start when two offline devices each deleted an earlier run.
   const intervalMinutes = dueRunMinutes - Math.min(startRunMinutes ?? 0, runMinutes);
   return {
     fraction: 1 - remainingMinutes / intervalMinutes,

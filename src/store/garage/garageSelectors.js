@@ -2,10 +2,12 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { buildHistory } from '../../domain/garage/history';
 import { sortLogsByRelevance } from '../../domain/garage/logValues';
-import { sumRunMinutes } from '../../domain/garage/runTime';
+import { convertLogToRun, convertSessionToRun, sumRunMinutes } from '../../domain/garage/runTime';
 import { selectRecords, selectRecordsByField } from '../records/recordSelectors';
 
 const getRunMinutes = weakMapMemoize(sumRunMinutes);
+const getLogRuns = weakMapMemoize((logs) => logs.map(convertLogToRun));
+const getSessionRuns = weakMapMemoize((sessions) => sessions.map(convertSessionToRun));
 
 const getLogsByRelevance = weakMapMemoize(sortLogsByRelevance);
 
@@ -25,6 +27,10 @@ export const selectCarSessions = (state, carId) =>
 
 export const selectCarRunMinutes = (state, carId) =>
   getRunMinutes(selectCarLogs(state, carId)) + getRunMinutes(selectCarSessions(state, carId));
+
+/** Selects the car's logs and sessions as `{id, sortKey, runMinutes}`, in no particular order. */
+export const selectCarRuns = (state, carId) =>
+  getLogRuns(selectCarLogs(state, carId)).concat(getSessionRuns(selectCarSessions(state, carId)));
 
 /** Selects the car's history entries, newest first. */
 export const selectCarHistory = (state, carId) =>

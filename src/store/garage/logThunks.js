@@ -1,29 +1,18 @@
-import { selectCarLogs, selectCarSessions } from './garageSelectors';
-import { listRuns, sumRunMinutesThroughLog } from '../../domain/garage/runTime';
-import {
-  buildCompletionFields,
-  buildCorrectionFields,
-  buildTriggerFields,
-} from '../../domain/reminders/reminderEdits';
-import { selectRecord, selectRecordsByField } from '../records/recordSelectors';
+import { selectCarRuns } from './garageSelectors';
+import { getRunSortKey, sumRunMinutesThrough } from '../../domain/garage/runTime';
+import { buildCompletionFields, buildTriggerFields } from '../../domain/reminders/reminderEdits';
+import { selectRecord } from '../records/recordSelectors';
 import {
   buildDelete,
   buildInsert,
   buildUpdate,
+  deleteRecord,
   saveEdits,
   saveRecord,
 } from '../records/recordThunks';
+import { withReminderCorrections } from '../reminders/withReminderCorrections';
 
 const selectLog = (state, logId) => selectRecord(state, 'maintenanceLogs', logId);
-
-const selectOpenReminders = (state, carId) =>
-  selectRecordsByField(state, 'reminders', 'carId', carId).filter(({ resolution }) => !resolution);
-
-const selectRuns = (state, carId) =>
-  listRuns(selectCarLogs(state, carId), selectCarSessions(state, carId));
-
-const buildCorrection = (reminder, logChange) =>
-  buildUpdate('reminders', reminder, buildCorrectionFields(reminder, logChange));
 
 /** Returns the edits of the reminder that is set on the log itself. */
 const buildLogReminderEdits = ({ reminder, trigger, previousLog, nextLog, runMinutes }) => {
@@ -48,33 +37,20 @@ export const saveLog =
     const wasDeleted = Boolean(log) && !previousLog;
     if (wasDeleted) return;
 
-    const previousRuns = selectRuns(getState(), (log ?? fields).carId);
-    const logId = dispatch(saveRecord('maintenanceLogs', log, fields));
-    const state = getState();
-    const nextLog = selectLog(state, logId);
-    const { carId, date } = nextLog;
-    const runMinutes = sumRunMinutesThroughLog(selectRuns(state, carId), nextLog);
-    const otherEdits = selectOpenReminders(state, carId)
-      .filter(({ id }) => id !== reminder?.id)
-      .map((other) =>
-        other.id === completedReminder?.id
-          ? buildUpdate(
-              'reminders',
-              other,
-              buildCompletionFields(other, { date, runMinutes, logId }),
-            )
-          : buildCorrection(other, { previousRuns, previousLog, nextLog }),
-      );
-    const ownEdits = buildLogReminderEdits({ reminder, trigger, previousLog, nextLog, runMinutes });
-    dispatch(saveEdits([...otherEdits, ...ownEdits]));
+    const skippedIds = [reminder?.id, completedReminder?.id];
+    const logId = dispatch(
+      withReminderCorrections(saveRecord('maintenanceLogs', log, fields), skippedIds),
+    );
+    const nextLog = selectLog(getState(), logId);
+    const runs = selectCarRuns(getState(), nextLog.carId);
+    const runMinutes = sumRunMinutesThrough(runs, getRunSortKey(nextLog));
+    const edits = buildLogReminderEdits({ reminder, trigger, previousLog, nextLog, runMinutes });
+    if (completedReminder) {
+      const job = { date: nextLog.date, runMinutes, logId };
+      const completionFields = buildCompletionFields(completedReminder, job);
+      edits.push(buildUpdate('reminders', completedReminder, completionFields));
+    }
+    dispatch(saveEdits(edits));
   };
 
-export const deleteLog = (log) => (dispatch, getState) => {
-  const state = getState();
-  const previousLog = selectLog(state, log.id);
-  const previousRuns = selectRuns(state, log.carId);
-  const corrections = selectOpenReminders(state, log.carId).map((reminder) =>
-    buildCorrection(reminder, { previousRuns, previousLog }),
-  );
-  dispatch(saveEdits([...corrections, buildDelete('maintenanceLogs', log)]));
-};
+export const deleteLog = (log) => withReminderCorrections(deleteRecord('maintenanceLogs', log));
