@@ -5,6 +5,7 @@ from decimal import Decimal
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -33,6 +34,19 @@ def format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def convert_to_utc(instant: datetime) -> datetime:
+    """PostgreSQL cannot parse a UTC offset of 16 hours or more, which RFC 3339 allows."""
+    return instant.astimezone(UTC)
+
+
+def quantize_amount(amount: Decimal) -> Decimal:
+    """Pydantic counts digits after rounding, so it accepts values that PostgreSQL cannot store."""
+    quantized_amount = amount.quantize(Decimal("0.01"))
+    if quantized_amount != amount:
+        raise ValueError("amount must have at most 2 decimal places")
+    return quantized_amount
+
+
 def constrain_text(*, min_length: int, max_length: int) -> StringConstraints:
     """Return constraints for trimmed text without NUL, which PostgreSQL cannot store."""
     return StringConstraints(
@@ -48,10 +62,13 @@ CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 FilePath = Annotated[
     str, StringConstraints(pattern=r"^files/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")
 ]
-Money = Annotated[Decimal, Field(ge=0, max_digits=11, decimal_places=2)]
+Money = Annotated[
+    Decimal, Field(ge=0, max_digits=11, decimal_places=2), AfterValidator(quantize_amount)
+]
 CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2999, 12, 31))]
 Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(1900, 1, 1, tzinfo=UTC), le=datetime(9000, 1, 1, tzinfo=UTC)),
+    AfterValidator(convert_to_utc),
     PlainSerializer(format_instant, when_used="json"),
 ]

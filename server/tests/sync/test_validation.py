@@ -54,6 +54,8 @@ def post_push(user, content):
         ("maintenanceLogs", {"cost": "NaN"}),
         ("maintenanceLogs", {"cost": "-1.00"}),
         ("maintenanceLogs", {"cost": "1.005"}),
+        ("maintenanceLogs", {"cost": "1e-9999999"}),
+        ("maintenanceLogs", {"cost": "999999999." + "9" * 40}),
         ("maintenanceLogs", {"date": "2026-02-30"}),
         ("raceEvents", {"endDate": "2026-05-07"}),
         ("reminders", {"dueAt": None}),
@@ -107,6 +109,20 @@ def test_update_is_validated_with_the_stored_fields(user):
     result = user.push_change("raceEvents", "update", {"id": event["id"], "endDate": "2026-05-01"})
 
     assert result["code"] == "invalid_value"
+
+
+def test_amount_with_a_large_exponent_is_stored_with_two_decimals(user, parent_fields):
+    user.insert_record("maintenanceLogs", **parent_fields["maintenanceLogs"], cost="0e-20000")
+
+    assert user.pull_records("maintenanceLogs")[0]["cost"] == "0.00"
+
+
+def test_update_accepts_a_utc_offset_that_postgresql_cannot_parse(user):
+    payload = {"id": user.insert_record("reminders")["id"], "dueAt": "2026-06-02T09:00:00+20:00"}
+
+    user.push_change("reminders", "update", payload)
+
+    assert user.pull_records("reminders")[0]["dueAt"] == "2026-06-01T13:00:00.000Z"
 
 
 def test_lap_5001_of_a_session_is_rejected(user):
