@@ -31,8 +31,8 @@ TOMBSTONES_QUERY = select(Tombstone.scope_id, Tombstone.table_name, Tombstone.re
 
 
 @cache
-def build_rows_query(table: SyncedTable) -> Executable:
-    return select(table.sql_table).where(match_any_id(table.sql_table.c.id))
+def build_rows_query(table: SyncedTable, column: str) -> Executable:
+    return select(table.sql_table).where(match_any_id(table.sql_table.c[column]))
 
 
 class RecordBatch:
@@ -66,7 +66,7 @@ class RecordBatch:
         if not missing_ids:
             return
         parameters = bind_ids(missing_ids)
-        self._load_query_rows(table, build_rows_query(table), parameters)
+        self._load_query_rows(table, build_rows_query(table, "id"), parameters)
         self._rows[table].update(dict.fromkeys(missing_ids - self._stored_ids[table]))
         self._tombstone_keys.update(
             (row.scope_id, row.table_name, row.record_id)
@@ -100,15 +100,7 @@ class RecordBatch:
 
     def delete_row(self, table: SyncedTable, row: Row) -> None:
         """Delete `row` and its children, and set other references to it to NULL."""
-        self._rows[table][row["id"]] = None
-        self._deleted_ids[table].add(row["id"])
-        self.write_tombstone(table, row)
-        for referring_table, reference in INCOMING_REFERENCES[table]:
-            for referring_row in self.find_rows(referring_table, **{reference.column: row["id"]}):
-                if reference.is_parent:
-                    self.delete_row(referring_table, referring_row)
-                else:
-                    self.write_row(referring_table, {**referring_row, reference.column: None})
+        self._delete_rows(table, [row])
 
     def write_tombstone(self, table: SyncedTable, row: Row) -> None:
         self._tombstone_keys.add((row["scope_id"], table.name, row["id"]))
@@ -145,6 +137,31 @@ class RecordBatch:
 
         self._new_tombstones.clear()
         self._changed_scope_ids.clear()
+
+    def _delete_rows(self, table: SyncedTable, rows: list[Row]) -> None:
+        """Cascade with one query per reference, however many `rows` there are."""
+        if not rows:
+            return
+        record_ids = {row["id"] for row in rows}
+        self._deleted_ids[table].update(record_ids)
+        for row in rows:
+            self._rows[table][row["id"]] = None
+            self.write_tombstone(table, row)
+        for referring_table, reference in INCOMING_REFERENCES[table]:
+            referring_rows = self._find_referring_rows(
+                referring_table, reference.column, record_ids
+            )
+            if reference.is_parent:
+                self._delete_rows(referring_table, referring_rows)
+            else:
+                for row in referring_rows:
+                    self.write_row(referring_table, {**row, reference.column: None})
+
+    def _find_referring_rows(
+        self, table: SyncedTable, column: str, target_ids: set[UUID]
+    ) -> list[Row]:
+        self._load_query_rows(table, build_rows_query(table, column), bind_ids(target_ids))
+        return [row for row in self._rows[table].values() if row and row[column] in target_ids]
 
     def _load_query_rows(
         self, table: SyncedTable, query: Executable, parameters: dict[str, str] | None = None

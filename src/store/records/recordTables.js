@@ -1,5 +1,6 @@
 // Pure operations on record tables, which have the shape `{[table]: {[bucketKey]: record[]}}`.
 import { TABLE_NAMES, TABLES } from '../../constants/tables';
+import { mapValues } from '../../utils/objects';
 
 export const EMPTY_TABLES = Object.fromEntries(TABLE_NAMES.map((table) => [table, {}]));
 
@@ -23,13 +24,15 @@ const createDraft = (tables) => {
     return openBuckets[table][bucketKey];
   };
 
-  const readTable = (table) => {
-    const buckets = { ...tables[table] };
-    for (const [bucketKey, recordsById] of Object.entries(openBuckets[table] ?? {})) {
-      buckets[bucketKey] = [...recordsById.values()];
-    }
-    return buckets;
+  const readBucket = (table, bucketKey) => {
+    const recordsById = openBuckets[table]?.[bucketKey];
+    return recordsById ? [...recordsById.values()] : (tables[table][bucketKey] ?? []);
   };
+
+  const readTable = (table) => ({
+    ...tables[table],
+    ...mapValues(openBuckets[table], (_, bucketKey) => readBucket(table, bucketKey)),
+  });
 
   const openBucket = (table, parentId) => openBucketByKey(table, getBucketKey(table, parentId));
 
@@ -37,18 +40,15 @@ const createDraft = (tables) => {
     /** Returns a mutable Map of the bucket's records by id. */
     openBucket,
 
-    findRecords: (table, field, id) => {
-      const candidates =
-        field === TABLES[table].bucketField
-          ? [...openBucket(table, id).values()]
-          : Object.values(readTable(table)).flat();
-      return candidates.filter((record) => record[field] === id);
+    /** Returns the records whose `field` is in the Set `ids`. A `bucketField` must be `field`. */
+    findRecords: (table, field, ids) => {
+      const bucketKeys = new Set([...ids].map((id) => getBucketKey(table, id)));
+      return [...bucketKeys]
+        .flatMap((bucketKey) => readBucket(table, bucketKey))
+        .filter((record) => ids.has(record[field]));
     },
 
-    buildTables: () => ({
-      ...tables,
-      ...Object.fromEntries(Object.keys(openBuckets).map((table) => [table, readTable(table)])),
-    }),
+    buildTables: () => ({ ...tables, ...mapValues(openBuckets, (_, table) => readTable(table)) }),
   };
 };
 
@@ -63,15 +63,17 @@ const listIncomingFields = (targetTable, kind) =>
       .map(([field]) => ({ table, field })),
   );
 
-const deleteWithCascade = (draft, deletedTable, id, parentId) => {
-  draft.openBucket(deletedTable, parentId).delete(id);
+/** Deletes the descendants of `deletedIds`, and sets other references to them to null. */
+const cascadeDeletion = (draft, deletedTable, deletedIds) => {
   for (const { table, field } of listIncomingFields(deletedTable, 'parents')) {
-    for (const child of draft.findRecords(table, field, id)) {
-      deleteWithCascade(draft, table, child.id, getParentId(table, child));
-    }
+    const children = draft.findRecords(table, field, deletedIds);
+    children.forEach((child) =>
+      draft.openBucket(table, getParentId(table, child)).delete(child.id),
+    );
+    cascadeDeletion(draft, table, new Set(children.map(({ id }) => id)));
   }
   for (const { table, field } of listIncomingFields(deletedTable, 'references')) {
-    for (const record of draft.findRecords(table, field, id)) {
+    for (const record of draft.findRecords(table, field, deletedIds)) {
       putRecord(draft, table, { ...record, [field]: null });
     }
   }
@@ -85,7 +87,10 @@ export const applyChanges = (tables, changes) => {
     const record = bucket.get(payload.id);
     if (op === 'insert' && !record) bucket.set(payload.id, payload);
     if (op === 'update' && record) bucket.set(payload.id, { ...record, ...payload });
-    if (op === 'delete') deleteWithCascade(draft, table, payload.id, parentId);
+    if (op === 'delete') {
+      bucket.delete(payload.id);
+      cascadeDeletion(draft, table, new Set([payload.id]));
+    }
   }
   return draft.buildTables();
 };
