@@ -13,6 +13,7 @@ export const createSyncLoop = (context) => {
   let activeRun = null;
   let isCycleRequested = false;
   let isPushBackingOff = false;
+  let isPushRetryScheduled = false;
   let retryCount = 0;
   let timer = null;
   let closeSocket = null;
@@ -41,8 +42,10 @@ export const createSyncLoop = (context) => {
   };
 
   const scheduleNextSync = () => {
+    // Restarting the timer would let frequent edits or live events postpone the retry forever.
+    if (signal.aborted || isPushRetryScheduled) return;
+    isPushRetryScheduled = isPushBackingOff;
     clearTimeout(timer);
-    if (signal.aborted) return;
     const isHealthy = isSocketReady && !isPushBackingOff;
     if (isHealthy) retryCount = 0;
     const retryDelayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
@@ -91,6 +94,7 @@ export const createSyncLoop = (context) => {
   /** Like `requestSync`, and ends the backoff after a failed push. */
   const syncNow = () => {
     isPushBackingOff = false;
+    isPushRetryScheduled = false;
     return requestSync();
   };
 
