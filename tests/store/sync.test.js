@@ -144,4 +144,17 @@ describe('after the server is restored from a backup', () => {
 
     expect(await account.pullRecords('cars')).toMatchObject([{ name: 'Truggy' }]);
   });
+
+  test('sends a lost edit again when its record also has a pending edit', async () => {
+    const { server, account, device } = await createAccountWithDevice({ cars: [car] });
+    const restoreBackup = server.createBackup();
+    device.dispatch(updateRecord('cars', car, { name: 'Truggy' }));
+    await device.syncNow();
+
+    restoreBackup();
+    device.dispatch(updateRecord('cars', car, { scale: '1/5' }));
+    await device.syncNow();
+
+    expect(await account.pullRecords('cars')).toMatchObject([{ name: 'Truggy', scale: '1/5' }]);
+  });
 });

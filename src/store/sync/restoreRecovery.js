@@ -10,13 +10,12 @@ import {
 import { getParentId, listRecords } from '../records/recordTables';
 
 const buildRecoveryChanges = ({ table, record, serverRecord, createId }) => {
-  if (serverRecord && serverRecord.updatedAt >= record.updatedAt) return [];
   const serverFilePaths = listFilePaths(table, serverRecord ?? {});
   return buildQueuedChanges({
     table,
     op: serverRecord ? 'update' : 'insert',
     record,
-    fields: serverRecord ? pickChangedFields(serverRecord, record) : record,
+    fields: { ...pickChangedFields(serverRecord ?? {}, record), updatedAt: record.updatedAt },
     newFilePaths: listFilePaths(table, record).filter((path) => !serverFilePaths.includes(path)),
     createId,
   });
@@ -29,6 +28,8 @@ const buildRecoveryChanges = ({ table, record, serverRecord, createId }) => {
 export const planRecovery = ({ cachedTables, serverTables, queue, createId }) => {
   const deletions = [];
   const recoveryChanges = [];
+  // The queue is pushed before the pull, so its records look newer on the server than they are.
+  const queuedRecordIds = new Set(queue.map(({ payload }) => payload.id));
   for (const table of TABLE_NAMES) {
     const serverRecords = new Map(listRecords(serverTables, table).map((item) => [item.id, item]));
     for (const record of listRecords(cachedTables, table)) {
@@ -36,7 +37,11 @@ export const planRecovery = ({ cachedTables, serverTables, queue, createId }) =>
       if (!serverRecord) {
         deletions.push({ table, id: record.id, parentId: getParentId(table, record) });
       }
-      if (!TABLES[table].scopeKind) {
+      const mayHaveLostEdits =
+        !serverRecord ||
+        serverRecord.updatedAt < record.updatedAt ||
+        queuedRecordIds.has(record.id);
+      if (mayHaveLostEdits && !TABLES[table].scopeKind) {
         recoveryChanges.push(...buildRecoveryChanges({ table, record, serverRecord, createId }));
       }
     }
