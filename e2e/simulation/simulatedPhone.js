@@ -31,6 +31,8 @@ export const createSimulatedPhone = async ({ account, network }) => {
     userId,
     disk: createMemoryStorage(),
     clockErrorMs: 0,
+    createdChanges: [],
+    storedChangeIds: new Set(),
     appProcess: null,
     app: null,
 

@@ -45,7 +45,6 @@ const startRun = async (seed, baseUrls) => {
     phones,
     clubId: club.id,
     createdIds: [],
-    storedChangeIds: new Set(),
   };
   await changeMembership(run);
   return run;
@@ -92,7 +91,7 @@ for (const seed of range(1, SEED_COUNT + 1)) {
     }
     await syncWithoutFaults(run);
 
-    assertNoChangeIsLost(run);
+    for (const phone of run.phones) assertNoChangeIsLost(phone, run.network);
     for (const phone of run.phones) await compareWithNewPhone(run, phone);
   });
 }

@@ -54,10 +54,12 @@ const buildRandomEdits = (run, phone) => {
 
 const editRecords = async (run, phone) => {
   const { app } = phone;
+  const queueLength = app.getQueue().length;
   app.dispatch(saveEdits(buildRandomEdits(run, phone)));
+  phone.createdChanges.push(...app.getQueue().slice(queueLength));
   await app.syncNow();
   if (!selectSyncState(app.getState()).hasStorageWriteFailed) {
-    app.getQueue().forEach(({ id }) => run.storedChangeIds.add(id));
+    app.getQueue().forEach(({ id }) => phone.storedChangeIds.add(id));
   }
 };
 
@@ -84,7 +86,7 @@ const changeClock = ({ random }, phone) => {
 
 const deliverDelayedRequests = ({ network }) => network.deliverDelayedRequests(2);
 
-const resolveFailedChanges = async ({ random, storedChangeIds }, { app }) => {
+const resolveFailedChanges = async ({ random }, { app, storedChangeIds }) => {
   const failedIds = selectFailedChanges(app.getState()).map(({ id }) => id);
   const shouldDiscard = random.getBoolean(0.5);
   app.dispatch(shouldDiscard ? discardChanges(failedIds) : retryChanges(failedIds));

@@ -48,5 +48,15 @@ export const omitFilePaths = (change, filePaths) => {
   return { ...change, payload: { ...payload, [fileField]: remaining } };
 };
 
+/** Returns `change` with null in those of its `references` fields that hold one of `recordIds`. */
+export const clearReferences = (change, recordIds) => {
+  const { table, payload } = change;
+  const nullEntries = Object.keys(TABLES[table].references ?? {})
+    .filter((field) => recordIds.has(payload[field]))
+    .map((field) => [field, null]);
+  if (nullEntries.length === 0) return change;
+  return { ...change, payload: { ...payload, ...Object.fromEntries(nullEntries) } };
+};
+
 export const listUploadPaths = (changes) =>
   changes.filter(({ op }) => op === 'upload').map(({ filePath }) => filePath);

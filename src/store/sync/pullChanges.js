@@ -1,3 +1,4 @@
+import { pruneQueue } from './queuePruning';
 import { planRecovery } from './restoreRecovery';
 import { TABLE_NAMES, TABLES } from '../../constants/tables';
 import CodedError from '../../utils/CodedError';
@@ -95,12 +96,6 @@ const pullPage = async (context) => {
   return page;
 };
 
-const removeAcknowledgedChanges = ({ store }) => {
-  const queue = selectQueue(store.getState());
-  const remainingChanges = queue.filter(({ status }) => status !== 'acknowledged');
-  if (remainingChanges.length < queue.length) store.dispatch(queueReplaced(remainingChanges));
-};
-
 /** Pulls until the store has the server's current records. */
 export const pullChanges = async (context) => {
   const setProgress = (pullProgress) => context.store.dispatch(syncStateChanged({ pullProgress }));
@@ -116,5 +111,5 @@ export const pullChanges = async (context) => {
   }
   // Until their records are stored, acknowledged changes keep them visible across a restart.
   await context.persistence.flush();
-  if (!context.signal.aborted) removeAcknowledgedChanges(context);
+  if (!context.signal.aborted) pruneQueue(context);
 };
