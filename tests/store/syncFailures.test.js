@@ -24,6 +24,11 @@ const rejectNextPush = (server, code) =>
     results: body.changes.map(({ id }) => ({ id, status: 'rejected', code })),
   }));
 
+const refuseNextUpload = (server) =>
+  jest
+    .spyOn(server.routes, 'post /files')
+    .mockRejectedValueOnce(buildHttpError(413, 'quota_exceeded'));
+
 const getFailedIds = (device) => selectFailedChanges(device.getState()).map(({ id }) => id);
 
 test.each([
@@ -189,9 +194,7 @@ describe('a rejected update', () => {
 describe('a refused upload', () => {
   const createRefusedUpload = async () => {
     const { server, account, device } = await createAccountWithDevice();
-    jest
-      .spyOn(server.routes, 'post /files')
-      .mockRejectedValueOnce(buildHttpError(413, 'quota_exceeded'));
+    refuseNextUpload(server);
     const filePath = await device.dispatch(importFile('file:///photo.jpg'));
     device.dispatch(insertRecord('cars', { ...car, photoPaths: [filePath] }));
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -225,9 +228,7 @@ describe('a refused upload', () => {
 
   test('is attached on a retry between the push and the pull of its record', async () => {
     const { server, account, device } = await createAccountWithDevice();
-    jest
-      .spyOn(server.routes, 'post /files')
-      .mockRejectedValueOnce(buildHttpError(413, 'quota_exceeded'));
+    refuseNextUpload(server);
     const filePath = await device.dispatch(importFile('file:///photo.jpg'));
     device.dispatch(insertRecord('cars', { ...car, photoPaths: [filePath] }));
     await jest.advanceTimersByTimeAsync(0);
