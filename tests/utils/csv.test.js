@@ -1,4 +1,5 @@
 import { formatCsv } from '../../src/utils/csv';
+import { mockNumberLocale } from '../support/locale';
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+\n1'])('keeps the string %j as text', (cell) => {
   expect(formatCsv([[cell]])).toBe(`\uFEFF"'${cell}"`);
