@@ -34,6 +34,17 @@ test('a member moves their own task to done', async ({ account, member, club, op
   await expect.poll(() => account.pullRecords('clubTasks')).toMatchObject([{ status: 'done' }]);
 });
 
+test('a member takes an unassigned task', async ({ account, member, club, openClub }) => {
+  await club.insertRecord('clubTasks');
+  const page = await openClub(member, 'Tasks');
+
+  await pressButton(page, 'Take: Water the track');
+
+  await expect
+    .poll(() => account.pullRecords('clubTasks'))
+    .toMatchObject([{ assigneeId: member.user.id }]);
+});
+
 test("a member cannot change another member's task", async ({
   account,
   member,

@@ -108,6 +108,7 @@ class ChangeProcessor:
             role=self._roles_by_club_id[change.club_id] if change.club_id else None,
             row=row,
             field_names=change.get_updated_field_names(),
+            payload=change.payload,
         )
         is_in_other_scope = bool(row) and row["scope_id"] != scope_id
         if is_in_other_scope or not change.table.write_rule(request):

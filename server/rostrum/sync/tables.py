@@ -146,7 +146,7 @@ CLUB_TASKS = SyncedTable(
     model=clubs.ClubTask,
     schema=club_records.ClubTaskRecord,
     scope_kind="club",
-    write_rule=write_rules.allow_admins_and_assignee_status,
+    write_rule=write_rules.allow_task_changes,
 )
 MESSAGES = SyncedTable(
     name="messages",

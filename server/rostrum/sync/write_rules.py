@@ -16,6 +16,8 @@ class WriteRequest:
     row: Mapping[str, Any]
     # The camelCase fields that an update changes; empty for an insert or a delete.
     field_names: Set[str]
+    # The unvalidated payload of the change.
+    payload: Mapping[str, Any]
 
 
 WriteRule = Callable[[WriteRequest], bool]
@@ -46,10 +48,21 @@ def allow_own_rsvp(request: WriteRequest) -> bool:
     return request.operation == "insert" or (allow_updates(request) and is_own)
 
 
-def allow_admins_and_assignee_status(request: WriteRequest) -> bool:
+def allow_assignee_status(request: WriteRequest) -> bool:
     is_assignee = request.row.get("assignee_id") == request.user_id
-    is_status_update = allow_updates(request) and request.field_names <= {"status"}
-    return allow_admins(request) or (is_assignee and is_status_update)
+    return is_assignee and allow_updates(request) and request.field_names <= {"status"}
+
+
+def allow_self_assignment(request: WriteRequest) -> bool:
+    return (
+        request.row.get("assignee_id") is None
+        and request.field_names == {"assigneeId"}
+        and request.payload["assigneeId"] == str(request.user_id)
+    )
+
+
+def allow_task_changes(request: WriteRequest) -> bool:
+    return allow_admins(request) or allow_assignee_status(request) or allow_self_assignment(request)
 
 
 def allow_author_and_admin_deletes(request: WriteRequest) -> bool:

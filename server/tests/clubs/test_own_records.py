@@ -34,6 +34,30 @@ def test_assignee_cannot_delete_the_task(club, member):
     assert member.push_change("clubTasks", "delete", task)["code"] == "forbidden"
 
 
+def test_member_can_take_an_unassigned_task(club, member):
+    task = club.insert_record("clubTasks")
+
+    assert push_update(member, "clubTasks", task, assigneeId=member.id) == "applied"
+
+
+def test_member_cannot_take_an_assigned_task(club, member):
+    task = club.insert_record("clubTasks", assigneeId=club.admin.id)
+
+    assert push_update(member, "clubTasks", task, assigneeId=member.id) == "forbidden"
+
+
+def test_member_cannot_assign_a_task_to_another_member(club, member):
+    task = club.insert_record("clubTasks")
+
+    assert push_update(member, "clubTasks", task, assigneeId=club.admin.id) == "forbidden"
+
+
+def test_member_cannot_edit_a_task_while_taking_it(club, member):
+    task = club.insert_record("clubTasks")
+
+    assert push_update(member, "clubTasks", task, assigneeId=member.id, title="Mow") == "forbidden"
+
+
 def test_task_for_a_non_member_is_unassigned(club, user):
     club.insert_record("clubTasks", assigneeId=user.id)
 

@@ -11,6 +11,16 @@ export const isTaskOverdue = ({ status, dueDate }, today) =>
 export const canChangeTaskStatus = (task, roster) =>
   roster.isAdmin || task.assigneeId === roster.userId;
 
+/** Returns `{label, fields}` for the next step that `userId` can take on `task`, or null. */
+export const getNextTaskAction = ({ assigneeId, status }, userId) => {
+  if (status === 'done') return null;
+  if (assigneeId === null) return { label: 'Take', fields: { assigneeId: userId } };
+  if (assigneeId !== userId) return null;
+  return status === 'todo'
+    ? { label: 'Start', fields: { status: 'doing' } }
+    : { label: 'Finish', fields: { status: 'done' } };
+};
+
 const sortByDueDate = (tasks = []) =>
   sort(
     tasks,

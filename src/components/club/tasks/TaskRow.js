@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { TASK_STATUSES } from '../../../constants/club';
 import { CARD_PADDING, SPACING } from '../../../constants/layout';
 import { useServices } from '../../../contexts/ServicesContext';
-import { getAssigneeName, isTaskOverdue } from '../../../domain/club/tasks';
+import { getAssigneeName, getNextTaskAction, isTaskOverdue } from '../../../domain/club/tasks';
 import { updateRecord } from '../../../store/records/recordThunks';
 import { formatShortDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
@@ -14,17 +14,11 @@ import IconCircle from '../../ui/IconCircle';
 import ListRow from '../../ui/ListRow';
 import Text from '../../ui/Text';
 
-const TRANSITIONS_BY_STATUS = {
-  todo: { label: 'Start', status: 'doing' },
-  doing: { label: 'Finish', status: 'done' },
-};
-
-/** A task that is assigned to the user has a button that moves it to its next status. */
 const TaskRow = ({ task, roster, today, onPress }) => {
   const dispatch = useDispatch();
   const { haptics } = useServices();
   const isOverdue = isTaskOverdue(task, today);
-  const transition = task.assigneeId === roster.userId && TRANSITIONS_BY_STATUS[task.status];
+  const nextAction = getNextTaskAction(task, roster.userId);
   const { icon } = TASK_STATUSES.find(({ value }) => value === task.status);
   const details = joinDetails(
     getAssigneeName(task, roster),
@@ -33,7 +27,7 @@ const TaskRow = ({ task, roster, today, onPress }) => {
 
   const advanceTask = () => {
     haptics.playSelection();
-    dispatch(updateRecord('clubTasks', task, { status: transition.status }));
+    dispatch(updateRecord('clubTasks', task, nextAction.fields));
   };
 
   return (
@@ -64,10 +58,10 @@ const TaskRow = ({ task, roster, today, onPress }) => {
           onPress={onPress}
         />
       </View>
-      {transition && (
+      {nextAction && (
         <Button
-          label={transition.label}
-          aria-label={`${transition.label}: ${task.title}`}
+          label={nextAction.label}
+          aria-label={`${nextAction.label}: ${task.title}`}
           variant="outline"
           isPill
           style={styles.button}
