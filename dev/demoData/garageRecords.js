@@ -1,3 +1,4 @@
+import { sumRunMinutes } from '../../src/domain/garage/runTime';
 import { buildRecord } from '../recordFactory';
 import { distributeOverSeasons, getPastDate, getPastInstant } from './relativeDates';
 
@@ -57,19 +58,20 @@ export const buildGarageRecords = ({ random, seasonCount, countsPerSeason }) => 
         createdAt: getPastInstant(daysAgo, 8),
       }),
     ),
-    reminders: [
-      buildRecord('reminders', {
-        carId: getCarId(0),
-        title: 'Clutch bearings',
-        dueAt: getPastInstant(1),
-      }),
-      buildRecord('reminders', {
-        carId: getCarId(0),
-        title: 'Change diff oil',
-        createdAt: getPastInstant(21),
-        dueAt: getPastInstant(-9),
-        repeatDays: 30,
-      }),
-    ],
   };
+};
+
+/** `runs` are the logs and sessions of all cars. */
+export const buildReminders = ({ id: carId }, runs) => {
+  const runMinutes = sumRunMinutes(runs.filter((run) => run.carId === carId));
+  return [
+    buildRecord('reminders', { carId, title: 'Clutch bearings', dueAt: getPastInstant(1) }),
+    buildRecord('reminders', {
+      carId,
+      title: 'Change diff oil',
+      startRunMinutes: runMinutes - 120,
+      dueRunMinutes: runMinutes + 60,
+      repeatRunMinutes: 180,
+    }),
+  ];
 };

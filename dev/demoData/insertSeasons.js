@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createRandom } from '../seededRandom';
 import { buildClubRecords, buildMessages } from './clubRecords';
-import { buildGarageRecords } from './garageRecords';
+import { buildGarageRecords, buildReminders } from './garageRecords';
 import { buildGearRecords } from './gearRecords';
 import { buildRacingRecords } from './racingRecords';
 
@@ -55,11 +55,14 @@ export const insertSeasons = async ({
   const accounts = [...members, account];
   const clubId = await createClub(account, members);
   const garageRecords = buildGarageRecords(options);
+  const racingRecords = buildRacingRecords(options, garageRecords);
+  const runs = [...garageRecords.maintenanceLogs, ...racingRecords.timingSessions];
   const messages = buildMessages(options, clubId);
 
   await account.insertRecords({
     ...garageRecords,
-    ...buildRacingRecords(options, garageRecords),
+    ...racingRecords,
+    reminders: buildReminders(garageRecords.cars[0], runs),
     ...buildGearRecords(options),
     ...buildClubRecords(options, { clubId, memberIds: accounts.map(({ user }) => user.id) }),
     messages: messages.slice(0, -RECENT_MESSAGE_COUNT),
