@@ -143,7 +143,10 @@ test('documents', async ({ account, member, openClub }) => {
   await pickFiles(page, 'Add a document', IMAGE_PATH);
   await fillField(page, 'Title', 'Club logo');
   await captureAfterPress(page, 'Upload', 'club-docs');
-  await captureAfterPress(page, /Club rules/, 'club-document-pdf');
+  await pressButton(page, /Club rules/);
+  // Chromium's PDF viewer emits no event when it has drawn a page.
+  await page.waitForTimeout(3000);
+  await captureScreen(page, 'club-document-pdf');
   await pressButton(page, 'Back');
   await captureAfterPress(page, /Club logo/, 'club-document-image');
   await pressButton(page, 'Back');

@@ -39,7 +39,7 @@ const CarFigures = ({ carId }) => {
   const valuesByLabel = {
     'Run time': formatRunTime(runMinutes),
     Spent: formatMoney(costMinorUnits, currency, costOptions),
-    Sessions: formatNumber(sessionCount),
+    [sessionCount === 1 ? 'Session' : 'Sessions']: formatNumber(sessionCount),
   };
 
   return (

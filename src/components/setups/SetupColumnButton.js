@@ -21,7 +21,7 @@ const SetupColumnButton = ({ label, setup, onChange }) => {
         style={styles.button}
         onPress={() => setIsPicking(true)}
       >
-        <Text variant="control" color="onBrand" align="right" numberOfLines={3} style={styles.name}>
+        <Text variant="control" color="onBrand" align="right" numberOfLines={2} style={styles.name}>
           {setup.name}
         </Text>
         <Icon icon={faChevronDown} size={10} color="onBrandSecondary" />
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });
 
 export default SetupColumnButton;
