@@ -23,7 +23,7 @@ test('says that the open task was deleted', async () => {
     records: { clubTasks: [{ title: 'Order trophies' }] },
   });
   await openClubSection('Tasks');
-  await pressButton(/Order trophies/);
+  await pressButton(/^Order trophies/);
 
   await deleteOnOtherDevice(account, 'clubTasks');
 
