@@ -12,15 +12,15 @@ export const getParentId = (table, record) => record[TABLES[table].bucketField];
 
 export const listRecords = (tables, table) => Object.values(tables[table]).flat();
 
+export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
+
 /** Collects edits to `tables`. Only the buckets that are opened get copied. */
 const createDraft = (tables) => {
   const openBuckets = {};
 
   const openBucketByKey = (table, bucketKey) => {
     openBuckets[table] ??= {};
-    openBuckets[table][bucketKey] ??= new Map(
-      tables[table][bucketKey]?.map((record) => [record.id, record]),
-    );
+    openBuckets[table][bucketKey] ??= indexById(tables[table][bucketKey] ?? []);
     return openBuckets[table][bucketKey];
   };
 
