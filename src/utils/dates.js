@@ -16,7 +16,7 @@ export const createDateFormatter = (options) => {
 };
 
 /** Converts a Date, a timestamp or an instant to the local date. */
-export const toDateString = (value) => formatISO(new Date(value), { representation: 'date' });
+export const toDateString = (value) => formatISO(value, { representation: 'date' });
 
 export const getToday = () => toDateString(Date.now());
 

@@ -56,17 +56,19 @@ const compareNewestFirst = (first, second) => {
   return first.id < second.id ? 1 : -1;
 };
 
-/** Merges the car's `logs`, `sessions` and `setups` with its events among `allEvents`. */
-export const buildHistory = ({ carId, logs, sessions, setups, allEvents }) => {
+/** Merges the car's `sessions` and `setups` with its events among `allEvents`. */
+export const buildRacingHistory = ({ carId, sessions, setups, allEvents }) => {
   const eventsById = new Map(allEvents.map((event) => [event.id, event]));
   const orderedSetups = sort(setups, ({ createdAt }) => createdAt);
   return [
-    ...logs.map(buildLogEntry),
     ...sessions.map((session) => buildSessionEntry(session, eventsById.get(session.eventId))),
     ...allEvents.filter((event) => event.carId === carId).map(buildEventEntry),
     ...orderedSetups.map((setup, index) => buildSetupEntry(setup, orderedSetups[index - 1])),
   ].sort(compareNewestFirst);
 };
+
+export const addLogsToHistory = (entries, logs) =>
+  entries.concat(logs.map(buildLogEntry)).sort(compareNewestFirst);
 
 /** Returns a log's category, or else the entry's type, in the user's words. */
 export const getEntryLabel = ({ type, record }) =>

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { buildHistory } from '../../domain/garage/history';
+import { addLogsToHistory, buildRacingHistory } from '../../domain/garage/history';
 import { sortLogsByRelevance } from '../../domain/garage/logValues';
 import { convertLogToRun, convertSessionToRun, sumRunMinutes } from '../../domain/garage/runTime';
 import { selectRecords, selectRecordsByField } from '../records/recordSelectors';
@@ -11,9 +11,11 @@ const getSessionRuns = weakMapMemoize((sessions) => sessions.map(convertSessionT
 
 const getLogsByRelevance = weakMapMemoize(sortLogsByRelevance);
 
-const getHistory = weakMapMemoize((logs, sessions, setups, allEvents, carId) =>
-  buildHistory({ carId, logs, sessions, setups, allEvents }),
+// Memoized apart from the logs, so that saving a log rebuilds no session's entry.
+const getRacingHistory = weakMapMemoize((sessions, setups, allEvents, carId) =>
+  buildRacingHistory({ carId, sessions, setups, allEvents }),
 );
+const getHistory = weakMapMemoize(addLogsToHistory);
 
 export const selectCarLogs = (state, carId) =>
   selectRecordsByField(state, 'maintenanceLogs', 'carId', carId);
@@ -33,11 +35,12 @@ export const selectCarRuns = (state, carId) =>
   getLogRuns(selectCarLogs(state, carId)).concat(getSessionRuns(selectCarSessions(state, carId)));
 
 /** Selects the car's history entries, newest first. */
-export const selectCarHistory = (state, carId) =>
-  getHistory(
-    selectCarLogs(state, carId),
+export const selectCarHistory = (state, carId) => {
+  const racingHistory = getRacingHistory(
     selectCarSessions(state, carId),
     selectRecordsByField(state, 'setups', 'carId', carId),
     selectRecords(state, 'raceEvents'),
     carId,
   );
+  return getHistory(racingHistory, selectCarLogs(state, carId));
+};

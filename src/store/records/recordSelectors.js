@@ -9,13 +9,17 @@ const getBucket = (state, table, parentId) =>
 
 const getRecordsById = weakMapMemoize(indexById);
 
-// d3's `group` interns its keys, which is too slow for 100,000 laps.
+// d3's `group` hashes every key, which is too slow for 100,000 laps. Most share the previous one.
 const groupByField = weakMapMemoize((records, field) => {
   const groups = new Map();
+  let group = null;
   for (const record of records) {
-    const group = groups.get(record[field]);
-    if (group) group.push(record);
-    else groups.set(record[field], [record]);
+    const key = record[field];
+    if (!group || group[0][field] !== key) {
+      group = groups.get(key) ?? [];
+      groups.set(key, group);
+    }
+    group.push(record);
   }
   return groups;
 });

@@ -1,12 +1,19 @@
 import Papa from 'papaparse';
 
-import { buildHistory, buildSearchTexts } from '../../../src/domain/garage/history';
+import {
+  addLogsToHistory,
+  buildRacingHistory,
+  buildSearchTexts,
+} from '../../../src/domain/garage/history';
 import { formatHistoryCsv } from '../../../src/domain/garage/historyCsv';
 import { groupByMonth } from '../../../src/domain/monthSections';
 import { buildStoredRecord, toInstant } from '../../support/storedRecord';
 
-const buildEntries = (records) =>
-  buildHistory({ carId: 'car', logs: [], sessions: [], setups: [], allEvents: [], ...records });
+const buildEntries = ({ logs = [], ...records }) =>
+  addLogsToHistory(
+    buildRacingHistory({ carId: 'car', sessions: [], setups: [], allEvents: [], ...records }),
+    logs,
+  );
 
 const buildLog = (fields) => buildStoredRecord('maintenanceLogs', fields);
 
