@@ -83,7 +83,7 @@ test('an admin deletes a task', async ({ account, member, club, openClub }) => {
   await club.insertRecord('clubTasks');
   const page = await openClub(account, 'Tasks');
 
-  await pressButton(page, /Water the track/);
+  await pressButton(page, /^Water the track/);
   await pressButton(page, 'Delete task');
   await pressButton(page, 'Delete');
 
