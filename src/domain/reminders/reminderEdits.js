@@ -1,6 +1,5 @@
 // The fields that each edit writes to a reminder. A `trigger` is the value that forms edit:
 // `{type: 'none' | 'date' | 'runTime', dueAt, repeatDays, intervalMinutes, isRepeating}`.
-import { max } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
@@ -87,7 +86,10 @@ export const buildCompletionFields = (reminder, { date, runMinutes, logId = null
 const getStartSortKey = ({ logId, createdAt, startRunMinutes }, runs) => {
   const logRun = runs.find(({ id }) => id === logId);
   if (logRun) return logRun.sortKey;
-  return max([getRunSortKey({ createdAt }), findLastRunInTotal(runs, startRunMinutes)?.sortKey]);
+  const creationSortKey = getRunSortKey({ createdAt });
+  const laterRuns = runs.filter(({ sortKey }) => sortKey > creationSortKey);
+  const minutesUntilRestart = startRunMinutes - sumRunMinutesThrough(runs, creationSortKey);
+  return findLastRunInTotal(laterRuns, minutesUntilRestart)?.sortKey ?? creationSortKey;
 };
 
 /**

@@ -3,7 +3,7 @@ import { deviceValuesChanged } from '../deviceValuesSlice';
 import { createPartitionedCollection } from './partitionedCollection';
 import { createRecordCache, DEFAULT_PARTITION_SIZE } from './recordCache';
 import { createStoredValue } from './storedValue';
-import { selectQueue } from '../records/recordSelectors';
+import { indexLapsBySession, selectQueue } from '../records/recordSelectors';
 import { pageReceived, queueReplaced } from '../records/recordsReducer';
 import { selectSyncState, syncStateChanged } from '../sync/syncSlice';
 
@@ -86,6 +86,7 @@ export const createPersistence = ({ store, services, userId, signal }) => {
 
     loadDeferredTables: async () => {
       await loadTables(DEFERRED_TABLES, await listStoredKeys());
+      indexLapsBySession(store.getState());
       if (!signal.aborted) store.dispatch(syncStateChanged({ areDeferredTablesLoaded: true }));
     },
 

@@ -35,4 +35,8 @@ export const selectRecord = (state, table, id, parentId) =>
 export const selectRecordsByField = (state, table, field, value) =>
   groupByField(getBucket(state, table, value), field).get(value) ?? NO_RECORDS;
 
+/** Fills the cache of `selectRecordsByField`, so that no screen has to group all laps. */
+export const indexLapsBySession = (state) =>
+  Object.values(state.records.visible.laps).forEach((laps) => groupByField(laps, 'sessionId'));
+
 export const selectQueue = (state) => state.records.queue;

@@ -12,7 +12,11 @@ export const getParentId = (table, record) => record[TABLES[table].bucketField];
 
 export const listRecords = (tables, table) => Object.values(tables[table]).flat();
 
-export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
+export const indexById = (records) => {
+  const recordsById = new Map();
+  for (const record of records) recordsById.set(record.id, record);
+  return recordsById;
+};
 
 /** Collects edits to `tables`. Only the buckets that are opened get copied. */
 const createDraft = (tables) => {
