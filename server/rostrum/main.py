@@ -5,7 +5,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from rostrum.api import API_TITLE, API_VERSION, router
@@ -50,7 +49,6 @@ def create_app(
     app.state.mail_sender = mail_sender or SmtpMailSender(settings)
     app.include_router(router)
     add_error_handlers(app)
-    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(
         BodyLimitMiddleware,
         max_bytes_by_path={"/sync/push": MAX_PUSH_BYTES, "/files": MAX_UPLOAD_BYTES},

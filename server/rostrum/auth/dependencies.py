@@ -19,6 +19,7 @@ bearer_scheme = OAuth2PasswordBearer(tokenUrl="/auth/login", auto_error=False)
 def verify_access_token(connection: HTTPConnection, token: str) -> TokenClaims:
     secret_key = connection.app.state.settings.secret_key
     with Session(connection.app.state.engine) as session:
+        session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         return verify_token(session, token=token, token_type="access", secret_key=secret_key)
 
 

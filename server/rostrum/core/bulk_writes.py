@@ -6,8 +6,45 @@ from typing import Any
 
 from psycopg.sql import SQL, Identifier
 from pydantic_core import to_json
-from sqlalchemy import JSON, Table, Text, Update, bindparam, cast, column, func, update
+from sqlalchemy import (
+    JSON,
+    BigInteger,
+    Boolean,
+    Date,
+    Integer,
+    Numeric,
+    Table,
+    Text,
+    Update,
+    Uuid,
+    bindparam,
+    cast,
+    column,
+    func,
+    update,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TIMESTAMP
 from sqlalchemy.orm import Session
+
+POSTGRESQL_TYPE_NAMES = {
+    ARRAY: "text[]",
+    BigInteger: "bigint",
+    Boolean: "boolean",
+    Date: "date",
+    Integer: "integer",
+    JSONB: "jsonb",
+    Numeric: "numeric",
+    Text: "text",
+    TIMESTAMP: "timestamptz",
+    Uuid: "uuid",
+}
+
+
+@cache
+def build_copy_statement(table: Table) -> str:
+    column_names = SQL(", ").join(map(Identifier, table.columns.keys()))
+    statement = SQL("COPY {} ({}) FROM STDIN (FORMAT BINARY)")
+    return statement.format(Identifier(table.name), column_names).as_string()
 
 
 def insert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]]) -> None:
@@ -18,16 +55,8 @@ def insert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]
     if not rows:
         return
     column_names = table.columns.keys()
-    names = {
-        "table": Identifier(table.name),
-        "columns": SQL(", ").join(map(Identifier, column_names)),
-    }
-    cursor = session.connection().connection.cursor()
-    cursor.execute(SQL("SELECT {columns} FROM {table} LIMIT 0").format(**names))
-    type_oids = [description[1] for description in cursor.description]
-    statement = SQL("COPY {table} ({columns}) FROM STDIN (FORMAT BINARY)").format(**names)
-    with cursor.copy(statement) as copy:
-        copy.set_types(type_oids)
+    with session.connection().connection.cursor().copy(build_copy_statement(table)) as copy:
+        copy.set_types([POSTGRESQL_TYPE_NAMES[type(item.type)] for item in table.columns])
         for row in rows:
             copy.write_row(tuple(map(row.get, column_names)))
 

@@ -1,6 +1,7 @@
 """Dependencies that hand the application's resources to routes."""
 
-from collections.abc import Iterator
+import asyncio
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends
@@ -16,14 +17,20 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
-def open_session(connection: HTTPConnection) -> Iterator[Session]:
+async def open_session(connection: HTTPConnection) -> AsyncIterator[Session]:
     """Yield a session. Routes commit explicitly; uncommitted work is rolled back.
 
-    A route that returns a schema commits even if it only reads. FastAPI validates the result on
-    another thread, and under load all threads can be waiting for the connection that it holds.
+    A route commits even if it only reads. A rollback makes psycopg discard the connection's
+    prepared statements. Also, FastAPI validates a returned schema on another thread, and under
+    load all threads can be waiting for the connection that the route holds.
     """
-    with Session(connection.app.state.engine, expire_on_commit=False) as session:
+    session = Session(connection.app.state.engine, expire_on_commit=False)
+    try:
         yield session
+    finally:
+        if session.in_transaction():
+            # Not on the routes' thread pool, whose threads can all be waiting for this connection.
+            await asyncio.to_thread(session.close)
 
 
 async def get_mail_sender(connection: HTTPConnection) -> MailSender:

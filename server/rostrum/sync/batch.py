@@ -2,37 +2,26 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
-from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, delete, select, update
+from sqlalchemy import Executable, delete, select
 from sqlalchemy.orm import Session
 
 from rostrum.core.bulk_writes import insert_rows, update_rows
 from rostrum.core.clock import get_current_time
 from rostrum.core.database import bind_ids, match_any_id
 from rostrum.live.events import publish_record_changes
-from rostrum.models.base import Model
-from rostrum.models.sync import Scope, Tombstone
+from rostrum.sync.batch_queries import (
+    LOCK_SCOPES_QUERY,
+    SET_VERSION_STATEMENT,
+    TOMBSTONES,
+    build_rows_and_tombstones_query,
+    build_rows_query,
+)
 from rostrum.sync.declarations import Row, SyncedTable
 from rostrum.sync.scopes import get_reader_ids
 from rostrum.sync.tables import INCOMING_REFERENCES, SYNCED_TABLES
-
-LOCK_SCOPES_QUERY = (
-    select(Scope.id, Scope.version)
-    .where(Scope.id.in_(bindparam("scope_ids")))
-    .order_by(Scope.id)
-    .with_for_update()
-)
-TOMBSTONES_QUERY = select(Tombstone.scope_id, Tombstone.table_name, Tombstone.record_id).where(
-    match_any_id(Tombstone.record_id.expression)
-)
-
-
-@cache
-def build_rows_query(table: SyncedTable, column: str) -> Executable:
-    return select(table.sql_table).where(match_any_id(table.sql_table.c[column]))
 
 
 class RecordBatch:
@@ -65,26 +54,30 @@ class RecordBatch:
         missing_ids = set(record_ids).difference(self._rows[table])
         if not missing_ids:
             return
-        parameters = bind_ids(missing_ids)
-        self._load_query_rows(table, build_rows_query(table, "id"), parameters)
+        query = build_rows_and_tombstones_query(table)
+        for row in self._fetch_rows(query, bind_ids(missing_ids)):
+            scope_id, deleted_id = row.pop("tombstone_scope_id"), row.pop("tombstone_record_id")
+            if deleted_id:
+                self._tombstone_keys.add((scope_id, table.name, deleted_id))
+            else:
+                self._cache_row(table, row)
         self._rows[table].update(dict.fromkeys(missing_ids - self._stored_ids[table]))
-        self._tombstone_keys.update(
-            (row.scope_id, row.table_name, row.record_id)
-            for row in self.session.execute(TOMBSTONES_QUERY, parameters)
-        )
 
     def get_row(self, table: SyncedTable, record_id: UUID) -> Row | None:
         """Return the row with `record_id`, whichever scope it is in."""
-        if record_id not in self._rows[table]:
+        try:
+            return self._rows[table][record_id]
+        except KeyError:
             self.load_rows(table, [record_id])
-        return self._rows[table][record_id]
+            return self._rows[table][record_id]
 
     def has_tombstone(self, table: SyncedTable, scope_id: str, record_id: UUID) -> bool:
-        self.get_row(table, record_id)
+        """`record_id` must have been passed to `get_row` or `load_rows`."""
         return (scope_id, table.name, record_id) in self._tombstone_keys
 
     def find_rows(self, table: SyncedTable, **column_values: Any) -> list[Row]:
-        self._load_query_rows(table, select(table.sql_table).filter_by(**column_values))
+        for row in self._fetch_rows(select(table.sql_table).filter_by(**column_values)):
+            self._cache_row(table, row)
         return [
             row
             for row in self._rows[table].values()
@@ -92,11 +85,14 @@ class RecordBatch:
         ]
 
     def write_row(self, table: SyncedTable, row: Row) -> None:
-        """Replace a row that this batch has read, or insert a new one, in a locked scope."""
-        versioned_row = {**row, "version": self._increment_version(row["scope_id"])}
+        """Replace a row that this batch has read, or insert a new one, in a locked scope.
+
+        The batch keeps `row` and sets its version, so pass a new dict.
+        """
+        row["version"] = self._increment_version(row["scope_id"])
         is_stored = row["id"] in self._stored_ids[table]
         changed_rows = self._updated_rows if is_stored else self._inserted_rows
-        self._rows[table][row["id"]] = changed_rows[table][row["id"]] = versioned_row
+        self._rows[table][row["id"]] = changed_rows[table][row["id"]] = row
 
     def delete_row(self, table: SyncedTable, row: Row) -> None:
         """Delete `row` and its children, and set other references to it to NULL."""
@@ -126,12 +122,12 @@ class RecordBatch:
             if deleted_ids := self._deleted_ids.pop(table, None):
                 statement = delete(table.sql_table).where(match_any_id(table.sql_table.c.id))
                 self.session.execute(statement, bind_ids(deleted_ids))
-        insert_rows(self.session, Model.metadata.tables["tombstones"], self._new_tombstones)
+        insert_rows(self.session, TOMBSTONES, self._new_tombstones)
 
         reader_ids: set[UUID] = set()
         for scope_id in self._changed_scope_ids:
-            version = self._versions[scope_id]
-            self.session.execute(update(Scope).where(Scope.id == scope_id).values(version=version))
+            parameters = {"scope_id": scope_id, "version": self._versions[scope_id]}
+            self.session.execute(SET_VERSION_STATEMENT, parameters)
             reader_ids.update(get_reader_ids(self.session, scope_id=scope_id))
         publish_record_changes(self.session, user_ids=reader_ids)
 
@@ -160,15 +156,19 @@ class RecordBatch:
     def _find_referring_rows(
         self, table: SyncedTable, column: str, target_ids: set[UUID]
     ) -> list[Row]:
-        self._load_query_rows(table, build_rows_query(table, column), bind_ids(target_ids))
+        for row in self._fetch_rows(build_rows_query(table, column), bind_ids(target_ids)):
+            self._cache_row(table, row)
         return [row for row in self._rows[table].values() if row and row[column] in target_ids]
 
-    def _load_query_rows(
-        self, table: SyncedTable, query: Executable, parameters: dict[str, str] | None = None
-    ) -> None:
-        for row in self.session.execute(query, parameters).mappings():
-            self._rows[table].setdefault(row["id"], dict(row))
-            self._stored_ids[table].add(row["id"])
+    def _fetch_rows(self, query: Executable, parameters: dict[str, str] | None = None) -> list[Row]:
+        result = self.session.execute(query, parameters)
+        columns = list(result.keys())
+        return [dict(zip(columns, values, strict=True)) for values in result.all()]
+
+    def _cache_row(self, table: SyncedTable, row: Row) -> None:
+        """Keep a stored row, unless this batch has already changed or deleted it."""
+        self._rows[table].setdefault(row["id"], row)
+        self._stored_ids[table].add(row["id"])
 
     def _increment_version(self, scope_id: str) -> int:
         self._changed_scope_ids.add(scope_id)

@@ -3,13 +3,14 @@
 import reprlib
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any, TypeVar
+from typing import Any, NotRequired, TypeVar
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, ValidationError
+from pydantic import TypeAdapter, ValidationError
+from typing_extensions import TypedDict
 
 from rostrum.core.errors import InvalidInputError
-from rostrum.core.schemas import ApiSchema, Instant
+from rostrum.core.schemas import Instant
 from rostrum.sync.declarations import SyncedTable
 from rostrum.sync.schemas import PendingChange
 from rostrum.sync.tables import CLUBS, TABLES_BY_NAME
@@ -17,15 +18,16 @@ from rostrum.sync.tables import CLUBS, TABLES_BY_NAME
 OPERATIONS = ("insert", "update", "delete")
 HEADER_FIELD_NAMES = frozenset({"id", "createdAt", "updatedAt", "clubId"})
 
-SchemaT = TypeVar("SchemaT", bound=BaseModel)
+SchemaT = TypeVar("SchemaT")
 
 
-class PayloadHeader(ApiSchema):
-    model_config = ConfigDict(validate_by_name=False)
-
+class PayloadHeader(TypedDict):
     id: UUID
-    updated_at: Instant | None = None
-    club_id: UUID | None = None
+    updatedAt: NotRequired[Instant | None]
+    clubId: NotRequired[UUID | None]
+
+
+HEADER_ADAPTER = TypeAdapter(PayloadHeader)
 
 
 @dataclass(slots=True)
@@ -42,9 +44,10 @@ class Change:
         return self.payload.keys() - HEADER_FIELD_NAMES if self.operation == "update" else set()
 
 
-def validate_fields(schema: type[SchemaT], fields: object) -> SchemaT:
+def validate_fields(adapter: TypeAdapter[SchemaT], fields: object) -> SchemaT:
     try:
-        return schema.model_validate(fields)
+        # `adapter.validate_python` forwards nine options, which adds a fifth to the time.
+        validated: SchemaT = adapter.validator.validate_python(fields)
     except ValidationError as error:
         detail = error.errors()[0]
         if not detail["loc"]:
@@ -52,6 +55,7 @@ def validate_fields(schema: type[SchemaT], fields: object) -> SchemaT:
         field_path = reprlib.repr(".".join(str(part) for part in detail["loc"]))
         message = f"{field_path}: {detail['msg']}, got {reprlib.repr(detail['input'])}"
         raise InvalidInputError("invalid_value", message) from error
+    return validated
 
 
 def parse_change(pending_change: PendingChange) -> Change:
@@ -62,19 +66,12 @@ def parse_change(pending_change: PendingChange) -> Change:
         message = f"op must be one of {OPERATIONS}, got {reprlib.repr(operation)}"
         raise InvalidInputError("invalid_value", message)
 
-    table = TABLES_BY_NAME[table_name]
-    header = validate_fields(PayloadHeader, pending_change["payload"])
-    club_id = header.id if table is CLUBS else header.club_id
+    table, payload = TABLES_BY_NAME[table_name], pending_change["payload"]
+    header = validate_fields(HEADER_ADAPTER, payload)
+    club_id = header["id"] if table is CLUBS else header.get("clubId")
     if (table.scope_kind == "user") != (club_id is None):
         requirement = "is required" if club_id is None else "is not allowed"
         raise InvalidInputError("invalid_value", f"clubId {requirement} for table {table.name}")
 
-    return Change(
-        id=pending_change["id"],
-        table=table,
-        operation=operation,
-        record_id=header.id,
-        club_id=club_id,
-        updated_at=header.updated_at,
-        payload=pending_change["payload"],
-    )
+    change_id, record_id, updated_at = pending_change["id"], header["id"], header.get("updatedAt")
+    return Change(change_id, table, operation, record_id, club_id, updated_at, payload)

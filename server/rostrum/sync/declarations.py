@@ -5,13 +5,14 @@ from functools import cached_property
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Table
 
 from rostrum.models.base import Model, SyncedModel
 from rostrum.sync.records.base import SyncedRecord
 from rostrum.sync.scopes import ScopeKind
-from rostrum.sync.write_rules import WriteRule, allow_readers
+from rostrum.sync.write_rules import WriteRule
 
 # A database row, keyed by column name.
 Row = dict[str, Any]
@@ -35,7 +36,8 @@ class SyncedTable:
     schema: type[SyncedRecord]
     scope_kind: ScopeKind = "user"
     references: tuple[Reference, ...] = ()
-    write_rule: WriteRule = allow_readers
+    # Without a rule, every reader of the scope may write.
+    write_rule: WriteRule | None = None
     # Holds a file path or a list of file paths.
     file_column: str | None = None
     # Set on insert to the id of the pushing user.
@@ -45,9 +47,13 @@ class SyncedTable:
     # Further columns that an update cannot change.
     immutable_columns: tuple[str, ...] = ()
 
-    @property
+    @cached_property
     def sql_table(self) -> Table:
         return Model.metadata.tables[self.model.__tablename__]
+
+    @cached_property
+    def adapter(self) -> TypeAdapter[SyncedRecord]:
+        return TypeAdapter(self.schema)
 
     @cached_property
     def field_names_by_column(self) -> dict[str, str]:

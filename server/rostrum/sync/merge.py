@@ -13,12 +13,19 @@ from rostrum.sync.declarations import Row
 def build_inserted_row(change: Change, *, scope_id: str, user_id: UUID, now: datetime) -> Row:
     table = change.table
     updated_at = min(change.updated_at or now, now)
-    fields = {"createdAt": updated_at, **change.payload, "updatedAt": updated_at}
+    fields = {
+        "createdAt": updated_at,
+        **change.payload,
+        "id": change.record_id,
+        "updatedAt": updated_at,
+    }
     if table.author_column:
         fields[table.field_names_by_column[table.author_column]] = user_id
     if table.arrival_time_column:
         fields[table.field_names_by_column[table.arrival_time_column]] = now
-    return {**vars(validate_fields(table.schema, fields)), "scope_id": scope_id}
+    row = vars(validate_fields(table.adapter, fields))
+    row["scope_id"] = scope_id
+    return row
 
 
 def build_updated_row(change: Change, row: Row, *, now: datetime) -> Row | None:
@@ -55,5 +62,5 @@ def build_updated_row(change: Change, row: Row, *, now: datetime) -> Row | None:
         "updatedAt": max(updated_at, row["updated_at"]),
     }
     update_times.update(dict.fromkeys(winning_columns.values(), format_instant(updated_at)))
-    record = validate_fields(table.schema, merged_fields)
+    record = validate_fields(table.adapter, merged_fields)
     return {**row, **vars(record), "field_update_times": update_times}

@@ -14,11 +14,15 @@ from sqlalchemy.orm import Session
 
 from rostrum.core.clock import get_current_time
 from rostrum.models.base import Model
-from rostrum.models.sync import Scope
 from rostrum.sync.cursor import Cursor, decode_cursor, encode_cursor
 from rostrum.sync.record_json import build_json_object, build_record_json
 from rostrum.sync.schemas import PullMetadata
-from rostrum.sync.scopes import get_data_epoch, get_readable_scope_ids, parse_scope_id
+from rostrum.sync.scopes import (
+    SCOPE_VERSIONS_QUERY,
+    get_data_epoch,
+    get_readable_scope_ids,
+    parse_scope_id,
+)
 from rostrum.sync.tables import SYNCED_TABLES
 
 VERSIONS_PER_PAGE = 5000
@@ -62,12 +66,14 @@ def build_page_query(scope_kind: str) -> Executable:
 
 
 def serialize_page(metadata: PullMetadata, fragments: defaultdict[str, list[str]]) -> str:
-    def format_member(key: str) -> str:
-        return f'"{key}":[{",".join(fragments[key])}]'
-
-    records = ",".join(format_member(table.name) for table in SYNCED_TABLES)
-    metadata_members = metadata.model_dump_json().removeprefix("{").removesuffix("}")
-    return f'{{{metadata_members},"records":{{{records}}},{format_member(DELETIONS_KEY)}}}'
+    """Join all parts at once, because every concatenation copies the whole page."""
+    parts = [metadata.model_dump_json().removesuffix("}"), ',"records":']
+    separator = "{"
+    for table in SYNCED_TABLES:
+        parts += [f'{separator}"{table.name}":[', ",".join(fragments[table.name]), "]"]
+        separator = ","
+    parts += ["},", f'"{DELETIONS_KEY}":[', ",".join(fragments[DELETIONS_KEY]), "]}"]
+    return "".join(parts)
 
 
 def pull_page(session: Session, *, user_id: UUID, since: str | None) -> str:
@@ -77,7 +83,7 @@ def pull_page(session: Session, *, user_id: UUID, since: str | None) -> str:
     epoch = get_data_epoch(session)
     start_versions = cursor.versions if cursor and cursor.epoch == epoch else {}
     scope_ids = get_readable_scope_ids(session, user_id=user_id)
-    scopes = session.execute(select(Scope.id, Scope.version).where(Scope.id.in_(scope_ids))).all()
+    scopes = session.execute(SCOPE_VERSIONS_QUERY, {"scope_ids": scope_ids}).all()
 
     fragments: defaultdict[str, list[str]] = defaultdict(list)
     end_versions: dict[str, int] = {}

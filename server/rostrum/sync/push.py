@@ -50,13 +50,15 @@ class ChangeProcessor:
     def apply_change(self, change: Change) -> Status:
         """Apply `change` to the batch, or raise a RostrumError and leave the batch unchanged."""
         scope_id = self._get_scope_id(change)
+        row = self.batch.get_row(change.table, change.record_id) or {}
         if self.batch.has_tombstone(change.table, scope_id, change.record_id):
             return "applied" if change.operation == "delete" else "superseded"
         if change.operation == "update" and change.id in self._applied_change_ids:
             return "applied"
 
-        row = self.batch.get_row(change.table, change.record_id) or {}
-        self._authorize_change(change, scope_id, row)
+        if not self._is_authorized(change, scope_id, row):
+            message = f"user may not {change.operation} {change.table.name} {change.record_id}"
+            raise ForbiddenError("forbidden", message)
         if change.operation == "insert":
             return self._apply_insert(change, scope_id, row)
         if change.operation == "update":
@@ -101,7 +103,11 @@ class ChangeProcessor:
             raise ForbiddenError("forbidden", f"user has no access to scope {scope_id}")
         return scope_id
 
-    def _authorize_change(self, change: Change, scope_id: str, row: Row) -> None:
+    def _is_authorized(self, change: Change, scope_id: str, row: Row) -> bool:
+        if row and row["scope_id"] != scope_id:
+            return False
+        if change.table.write_rule is None:
+            return True
         request = WriteRequest(
             operation=change.operation,
             user_id=self._user_id,
@@ -110,10 +116,7 @@ class ChangeProcessor:
             field_names=change.get_updated_field_names(),
             payload=change.payload,
         )
-        is_in_other_scope = bool(row) and row["scope_id"] != scope_id
-        if is_in_other_scope or not change.table.write_rule(request):
-            message = f"user may not {change.operation} {change.table.name} {change.record_id}"
-            raise ForbiddenError("forbidden", message)
+        return change.table.write_rule(request)
 
     def _get_applied_change_ids(self, changes: Sequence[Change]) -> set[str]:
         update_ids = [change.id for change in changes if change.operation == "update"]

@@ -12,6 +12,7 @@ from sqlalchemy import (
     DateTime,
     Integer,
     Numeric,
+    String,
     Text,
     Uuid,
     cast,
@@ -21,40 +22,51 @@ from sqlalchemy import (
 
 from rostrum.sync.declarations import SyncedTable
 
+INSTANT_LENGTH = len("2027-05-08 09:30:00.000")
+
 
 def quote_constant(text: str) -> ColumnElement[str]:
     return literal_column(f"'{text}'", Text)
 
 
-QUOTE = quote_constant('"')
-UTC_ZONE = quote_constant("UTC")
-INSTANT_FORMAT = quote_constant('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+def format_instant_column(column: Column[Any]) -> ColumnElement[str]:
+    """Format with a cast, which takes half the time of `to_char`.
+
+    The cast omits trailing zeros, so a microsecond is added and then truncated.
+    """
+    utc_time = func.timezone(literal_column("interval '0'"), column)
+    text = cast(utc_time + literal_column("interval '1 microsecond'"), String(INSTANT_LENGTH))
+    iso_text = func.replace(text, quote_constant(" "), quote_constant("T"), type_=Text)
+    return iso_text.concat(quote_constant("Z"))
 
 
 def format_column(column: Column[Any]) -> ColumnElement[Any]:
     if isinstance(column.type, DateTime):
-        return func.to_char(func.timezone(UTC_ZONE, column), INSTANT_FORMAT)
+        return format_instant_column(column)
     if isinstance(column.type, Numeric):
         return cast(column, Text)
     return column
 
 
-def list_value_parts(column: Column[Any]) -> list[ColumnElement[Any]]:
-    """Return the expressions whose concatenation is the JSON value of `column`."""
+def format_json_value(column: Column[Any]) -> tuple[ColumnElement[Any], str]:
+    """Return the value of `column` as JSON, and the quote that must enclose it, if any."""
     value = format_column(column)
     if not column.nullable and isinstance(column.type, Integer):
-        return [value]
+        return value, ""
     if not column.nullable and isinstance(column.type, Uuid | DateTime):
-        return [QUOTE, value, QUOTE]
-    return [func.coalesce(func.to_json(value), quote_constant("null"))]
+        return value, '"'
+    return func.coalesce(func.to_json(value), quote_constant("null")), ""
 
 
 def build_json_object(columns_by_key: Mapping[str, Column[Any]]) -> ColumnElement[str]:
     parts: list[ColumnElement[Any]] = []
+    previous_quote = ""
     for key, column in columns_by_key.items():
+        value, quote = format_json_value(column)
         separator = "," if parts else "{"
-        parts += [quote_constant(f'{separator}"{key}":'), *list_value_parts(column)]
-    return func.concat(*parts, quote_constant("}"))
+        parts += [quote_constant(f'{previous_quote}{separator}"{key}":{quote}'), value]
+        previous_quote = quote
+    return func.concat(*parts, quote_constant(previous_quote + "}"))
 
 
 def build_record_json(table: SyncedTable) -> ColumnElement[str]:

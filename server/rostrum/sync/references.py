@@ -54,7 +54,8 @@ class ReferenceResolver:
         A reference to a deleted record that is not a parent is set to None in `row`.
         """
         for reference in table.references:
-            if row[reference.column] not in (None, previous_row.get(reference.column)):
+            target_id = row[reference.column]
+            if target_id and not (previous_row and previous_row[reference.column] == target_id):
                 self._resolve_reference(reference, row)
         for path in table.get_file_paths(row):
             mark_file_referenced(self._batch.session, path=path, scope_id=row["scope_id"])
@@ -68,7 +69,7 @@ class ReferenceResolver:
         target, target_id = reference.target, row[reference.column]
         target_row = self._batch.get_row(target, target_id)
         if target_row is not None and target_row["scope_id"] == row["scope_id"]:
-            self._count_child(reference, target_id)
+            self._count_child(reference, target_row["id"])
         elif not self._batch.has_tombstone(target, row["scope_id"], target_id):
             raise NotFoundError("reference_not_found", f"{target.name} {target_id} does not exist")
         elif reference.is_parent:

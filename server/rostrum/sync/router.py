@@ -1,6 +1,7 @@
-from fastapi import Response
+from fastapi import Request, Response
 
 from rostrum.auth.dependencies import CurrentIdentity, create_authenticated_router
+from rostrum.core.compression import build_compressed_response
 from rostrum.core.dependencies import DatabaseSession
 from rostrum.sync import pull, push
 from rostrum.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -19,7 +20,8 @@ def push_changes(
 
 @router.get("/pull", response_model=PullResponse)
 def pull_changes(
-    identity: CurrentIdentity, session: DatabaseSession, since: str | None = None
+    request: Request, identity: CurrentIdentity, session: DatabaseSession, since: str | None = None
 ) -> Response:
     page_json = pull.pull_page(session, user_id=identity.user_id, since=since)
-    return Response(page_json, media_type="application/json")
+    session.commit()
+    return build_compressed_response(request, page_json)

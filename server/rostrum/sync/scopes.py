@@ -4,15 +4,24 @@ from collections.abc import Mapping
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from rostrum.models.clubs import Membership
-from rostrum.models.sync import DataEpoch
+from rostrum.models.sync import DataEpoch, Scope
 
 ScopeKind = Literal["user", "club", "ledger"]
 
 LEDGER_ROLES = ("admin", "treasurer")
+
+# These run on every sync, and building a statement takes longer than executing it.
+EPOCH_QUERY = select(DataEpoch.id)
+ROLES_QUERY = select(Membership.club_id, Membership.role).where(
+    Membership.user_id == bindparam("user_id")
+)
+SCOPE_VERSIONS_QUERY = select(Scope.id, Scope.version).where(
+    Scope.id == any_(bindparam("scope_ids"))
+)
 
 
 def build_scope_id(kind: ScopeKind, owner_id: UUID) -> str:
@@ -26,12 +35,11 @@ def parse_scope_id(scope_id: str) -> tuple[str, UUID]:
 
 
 def get_data_epoch(session: Session) -> UUID:
-    return session.execute(select(DataEpoch.id)).scalar_one()
+    return session.execute(EPOCH_QUERY).scalar_one()
 
 
 def get_roles_by_club_id(session: Session, *, user_id: UUID) -> dict[UUID, str]:
-    query = select(Membership.club_id, Membership.role).where(Membership.user_id == user_id)
-    return {row.club_id: row.role for row in session.execute(query)}
+    return {row.club_id: row.role for row in session.execute(ROLES_QUERY, {"user_id": user_id})}
 
 
 def list_scope_ids(user_id: UUID, roles_by_club_id: Mapping[UUID, str]) -> list[str]:

@@ -23,10 +23,6 @@ class WriteRequest:
 WriteRule = Callable[[WriteRequest], bool]
 
 
-def allow_readers(_: WriteRequest) -> bool:
-    return True
-
-
 def deny_all(_: WriteRequest) -> bool:
     return False
 

@@ -1,6 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
+import pytest
+
+from rostrum.core import compression
 from rostrum.sync import pull
 from rostrum.sync.cursor import Cursor, encode_cursor
 from rostrum.sync.schemas import PullResponse
@@ -32,6 +35,31 @@ def test_record_is_returned_in_the_api_format(user):
             "photoPaths": [],
         }
     ]
+
+
+@pytest.mark.parametrize(
+    "instant",
+    ["1900-01-01T00:00:00.000Z", "2026-06-01T09:30:00.100Z", "2026-12-31T23:59:59.999Z"],
+)
+def test_instant_is_returned_with_three_decimals(user, instant):
+    user.insert_record("reminders", dueAt=instant)
+
+    assert user.pull_records("reminders")[0]["dueAt"] == instant
+
+
+@pytest.mark.parametrize(("accepted", "expected"), [("gzip, br", "gzip"), ("identity", None)])
+def test_page_is_compressed_if_the_client_accepts_gzip(client, user, accepted, expected):
+    response = client.get("/sync/pull", headers={**user.auth_headers, "Accept-Encoding": accepted})
+
+    assert response.headers.get("Content-Encoding") == expected
+    assert response.json()["scopes"] == [f"user:{user.id}"]
+
+
+def test_multibyte_text_is_intact_across_compressed_chunks(user, monkeypatch):
+    monkeypatch.setattr(compression, "CHUNK_LENGTH", 3)
+    user.insert_record("cars", name="京商 Küstenflitzer 🏁")
+
+    assert user.pull_records("cars")[0]["name"] == "京商 Küstenflitzer 🏁"
 
 
 def test_page_matches_the_documented_schema(user):
