@@ -1,19 +1,25 @@
-"""The production entry point under uvicorn, over TLS on loopback."""
+"""The production entry point under uvicorn, over TLS on loopback.
 
+The tests use the asyncio WebSocket client, because the threaded one races on a TLS socket.
+"""
+
+import asyncio
 import json
 import re
 import ssl
-from contextlib import contextmanager
+from contextlib import asynccontextmanager
 
 import httpx2
 import pytest
-from websockets.sync.client import connect
+from websockets.asyncio.client import connect
 
 from tests.support.accounts import log_in, parse_reset_code, request_password_reset
 from tests.support.api_user import PASSWORD, log_in_second_device, register_user
 from tests.support.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.support.devices import register_device
 from tests.support.processes import build_environment, start_module
+
+pytestmark = pytest.mark.anyio
 
 
 @pytest.fixture
@@ -39,35 +45,35 @@ def tls_client(settings, certificate, tls_context, smtp_server, log_path):
             yield client
 
 
-def receive_event(socket):
-    return json.loads(socket.recv(TIMEOUT_SECONDS))
+async def receive_event(socket):
+    return json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
 
 
-@contextmanager
-def open_tls_socket(user, tls_context):
+@asynccontextmanager
+async def open_tls_socket(user, tls_context):
     url = user.client.base_url.copy_with(scheme="wss", path="/live")
-    with connect(str(url), ssl=tls_context, proxy=None) as socket:
-        socket.send(json.dumps({"type": "auth", "accessToken": user.access_token}))
-        assert receive_event(socket) == {"type": "ready"}
+    async with connect(str(url), ssl=tls_context, proxy=None) as socket:
+        await socket.send(json.dumps({"type": "auth", "accessToken": user.access_token}))
+        assert await receive_event(socket) == {"type": "ready"}
         yield socket
 
 
-def test_change_reaches_a_second_device_over_tls(tls_client, tls_context):
+async def test_change_reaches_a_second_device_over_tls(tls_client, tls_context):
     user = register_user(tls_client)
     second_device = log_in_second_device(user)
 
-    with open_tls_socket(second_device, tls_context) as socket:
+    async with open_tls_socket(second_device, tls_context) as socket:
         user.insert_record("cars", name="Truggy")
 
-        assert receive_event(socket) == {"type": "change"}
+        assert await receive_event(socket) == {"type": "change"}
         assert second_device.pull_records("cars")[0]["name"] == "Truggy"
 
 
-def test_log_holds_no_tokens_passwords_or_codes(tls_client, tls_context, smtp_server, log_path):
+async def test_log_holds_no_tokens_passwords_or_codes(tls_client, tls_context, smtp_server, log_path):
     user = register_user(tls_client)
     log_in(tls_client, user.email, "a mistyped password")
     log_in(tls_client, "no-at-sign", PASSWORD)
-    with open_tls_socket(user, tls_context):
+    async with open_tls_socket(user, tls_context):
         device_token = register_device(user)
     tls_client.post("/auth/refresh", json={"refreshToken": user.refresh_token})
     request_password_reset(tls_client, user.email)
