@@ -1,16 +1,14 @@
 """The base schema and the field types shared by all features."""
 
-from datetime import UTC, date, datetime
+from datetime import date
 from decimal import Decimal
 from typing import Annotated
 
 from pydantic import (
     AfterValidator,
-    AwareDatetime,
     BaseModel,
     ConfigDict,
     Field,
-    PlainSerializer,
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
@@ -28,15 +26,6 @@ class ApiSchema(BaseModel):
 class ErrorResponse(ApiSchema):
     code: str
     message: str
-
-
-def format_instant(instant: datetime) -> str:
-    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
-
-
-def convert_to_utc(instant: datetime) -> datetime:
-    """PostgreSQL cannot parse a UTC offset of 16 hours or more, which RFC 3339 allows."""
-    return instant.astimezone(UTC)
 
 
 def quantize_amount(amount: Decimal) -> Decimal:
@@ -66,9 +55,3 @@ Money = Annotated[
     Decimal, Field(ge=0, max_digits=11, decimal_places=2), AfterValidator(quantize_amount)
 ]
 CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2999, 12, 31))]
-Instant = Annotated[
-    AwareDatetime,
-    Field(ge=datetime(1900, 1, 1, tzinfo=UTC), le=datetime(9000, 1, 1, tzinfo=UTC)),
-    AfterValidator(convert_to_utc),
-    PlainSerializer(format_instant, when_used="json"),
-]

@@ -39,8 +39,7 @@ class RecordBatch:
         # None marks an id that is known not to exist.
         self._rows: defaultdict[SyncedTable, dict[UUID, Row | None]] = defaultdict(dict)
         self._stored_ids: defaultdict[SyncedTable, set[UUID]] = defaultdict(set)
-        self._inserted_rows: defaultdict[SyncedTable, dict[UUID, Row]] = defaultdict(dict)
-        self._updated_rows: defaultdict[SyncedTable, dict[UUID, Row]] = defaultdict(dict)
+        self._written_rows: defaultdict[SyncedTable, dict[UUID, Row]] = defaultdict(dict)
         self._deleted_ids: defaultdict[SyncedTable, set[UUID]] = defaultdict(set)
         self._tombstone_keys: set[tuple[str, str, UUID]] = set()
         self._new_tombstones: list[Row] = []
@@ -90,9 +89,7 @@ class RecordBatch:
         The batch keeps `row` and sets its version, so pass a new dict.
         """
         row["version"] = self._increment_version(row["scope_id"])
-        is_stored = row["id"] in self._stored_ids[table]
-        changed_rows = self._updated_rows if is_stored else self._inserted_rows
-        self._rows[table][row["id"]] = changed_rows[table][row["id"]] = row
+        self._rows[table][row["id"]] = self._written_rows[table][row["id"]] = row
 
     def delete_row(self, table: SyncedTable, row: Row) -> None:
         """Delete `row` and its children, and set other references to it to NULL."""
@@ -113,11 +110,8 @@ class RecordBatch:
     def flush(self) -> None:
         """Write the changes and notify the scopes' readers. The caller commits."""
         for table in SYNCED_TABLES:
-            inserted_rows = self._inserted_rows.pop(table, {})
-            updated_rows = self._updated_rows.pop(table, {})
-            insert_rows(self.session, table.sql_table, list(inserted_rows.values()))
-            update_rows(self.session, table.sql_table, list(updated_rows.values()))
-            self._stored_ids[table].update(inserted_rows)
+            if rows_by_id := self._written_rows.pop(table, None):
+                self._store_rows(table, rows_by_id)
         for table in reversed(SYNCED_TABLES):
             if deleted_ids := self._deleted_ids.pop(table, None):
                 statement = delete(table.sql_table).where(match_any_id(table.sql_table.c.id))
@@ -133,6 +127,13 @@ class RecordBatch:
 
         self._new_tombstones.clear()
         self._changed_scope_ids.clear()
+
+    def _store_rows(self, table: SyncedTable, rows_by_id: dict[UUID, Row]) -> None:
+        stored_ids = self._stored_ids[table]
+        updated_rows = [rows_by_id.pop(record_id) for record_id in rows_by_id.keys() & stored_ids]
+        insert_rows(self.session, table.sql_table, list(rows_by_id.values()))
+        update_rows(self.session, table.sql_table, updated_rows)
+        stored_ids.update(rows_by_id)
 
     def _delete_rows(self, table: SyncedTable, rows: list[Row]) -> None:
         """Cascade with one query per reference, however many `rows` there are."""

@@ -3,28 +3,28 @@
 import reprlib
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any, NotRequired, TypeVar
+from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter, ValidationError
-from typing_extensions import TypedDict
+from pydantic import ConfigDict, TypeAdapter, ValidationError
 
 from rostrum.core.errors import InvalidInputError
-from rostrum.core.schemas import Instant
-from rostrum.sync.declarations import SyncedTable
+from rostrum.core.instants import Instant
+from rostrum.core.schemas import ApiSchema
+from rostrum.sync.declarations import Row, SyncedTable
 from rostrum.sync.schemas import PendingChange
 from rostrum.sync.tables import CLUBS, TABLES_BY_NAME
 
 OPERATIONS = ("insert", "update", "delete")
 HEADER_FIELD_NAMES = frozenset({"id", "createdAt", "updatedAt", "clubId"})
 
-SchemaT = TypeVar("SchemaT")
 
+class PayloadHeader(ApiSchema):
+    model_config = ConfigDict(validate_by_name=False)
 
-class PayloadHeader(TypedDict):
     id: UUID
-    updatedAt: NotRequired[Instant | None]
-    clubId: NotRequired[UUID | None]
+    updated_at: Instant | None = None
+    club_id: UUID | None = None
 
 
 HEADER_ADAPTER = TypeAdapter(PayloadHeader)
@@ -37,17 +37,18 @@ class Change:
     operation: str
     record_id: UUID
     club_id: UUID | None
-    updated_at: datetime | None
     payload: dict[str, Any]
+    # The validated part of `payload`: the whole record of an insert, otherwise the header.
+    values: Row
 
     def get_updated_field_names(self) -> set[str]:
         return self.payload.keys() - HEADER_FIELD_NAMES if self.operation == "update" else set()
 
 
-def validate_fields(adapter: TypeAdapter[SchemaT], fields: object) -> SchemaT:
+def validate_fields(adapter: TypeAdapter[Any], fields: object) -> Row:
     try:
         # `adapter.validate_python` forwards nine options, which adds a fifth to the time.
-        validated: SchemaT = adapter.validator.validate_python(fields)
+        values: Row = vars(adapter.validator.validate_python(fields))
     except ValidationError as error:
         detail = error.errors()[0]
         if not detail["loc"]:
@@ -55,10 +56,23 @@ def validate_fields(adapter: TypeAdapter[SchemaT], fields: object) -> SchemaT:
         field_path = reprlib.repr(".".join(str(part) for part in detail["loc"]))
         message = f"{field_path}: {detail['msg']}, got {reprlib.repr(detail['input'])}"
         raise InvalidInputError("invalid_value", message) from error
-    return validated
+    return values
 
 
-def parse_change(pending_change: PendingChange) -> Change:
+def validate_new_record(
+    table: SyncedTable, payload: dict[str, Any], *, user_id: UUID, now: datetime
+) -> Row:
+    fields = {"createdAt": now, **payload}
+    if fields.get("updatedAt") is None:
+        fields["updatedAt"] = now
+    if table.author_column:
+        fields[table.field_names_by_column[table.author_column]] = user_id
+    if table.arrival_time_column:
+        fields[table.field_names_by_column[table.arrival_time_column]] = now
+    return validate_fields(table.adapter, fields)
+
+
+def parse_change(pending_change: PendingChange, *, user_id: UUID, now: datetime) -> Change:
     table_name, operation = pending_change["table"], pending_change["op"]
     if table_name not in TABLES_BY_NAME:
         raise InvalidInputError("unknown_table", f"table {reprlib.repr(table_name)} is not synced")
@@ -67,11 +81,16 @@ def parse_change(pending_change: PendingChange) -> Change:
         raise InvalidInputError("invalid_value", message)
 
     table, payload = TABLES_BY_NAME[table_name], pending_change["payload"]
-    header = validate_fields(HEADER_ADAPTER, payload)
-    club_id = header["id"] if table is CLUBS else header.get("clubId")
+    if not isinstance(payload, dict):
+        message = f"payload must be an object, got {reprlib.repr(payload)}"
+        raise InvalidInputError("invalid_value", message)
+    if operation == "insert":
+        values = validate_new_record(table, payload, user_id=user_id, now=now)
+    else:
+        values = validate_fields(HEADER_ADAPTER, payload)
+    club_id = values["id"] if table is CLUBS else values.get("club_id")
     if (table.scope_kind == "user") != (club_id is None):
         requirement = "is required" if club_id is None else "is not allowed"
         raise InvalidInputError("invalid_value", f"clubId {requirement} for table {table.name}")
 
-    change_id, record_id, updated_at = pending_change["id"], header["id"], header.get("updatedAt")
-    return Change(change_id, table, operation, record_id, club_id, updated_at, payload)
+    return Change(pending_change["id"], table, operation, values["id"], club_id, payload, values)

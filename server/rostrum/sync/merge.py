@@ -2,29 +2,23 @@
 
 import reprlib
 from datetime import datetime
-from uuid import UUID
 
 from rostrum.core.errors import InvalidInputError
-from rostrum.core.schemas import format_instant
+from rostrum.core.instants import format_instant
 from rostrum.sync.changes import Change, validate_fields
 from rostrum.sync.declarations import Row
 
 
-def build_inserted_row(change: Change, *, scope_id: str, user_id: UUID, now: datetime) -> Row:
-    table = change.table
-    updated_at = min(change.updated_at or now, now)
-    fields = {
-        "createdAt": updated_at,
-        **change.payload,
-        "id": change.record_id,
-        "updatedAt": updated_at,
-    }
-    if table.author_column:
-        fields[table.field_names_by_column[table.author_column]] = user_id
-    if table.arrival_time_column:
-        fields[table.field_names_by_column[table.arrival_time_column]] = now
-    row = vars(validate_fields(table.adapter, fields))
+def build_inserted_row(change: Change, *, scope_id: str, now: datetime) -> Row:
+    """`now` is read under the scope's lock, so arrival times are in the order of versions."""
+    row = change.values
     row["scope_id"] = scope_id
+    if row["updated_at"] > now:
+        row["updated_at"] = now
+    if "createdAt" not in change.payload:
+        row["created_at"] = row["updated_at"]
+    if change.table.arrival_time_column:
+        row[change.table.arrival_time_column] = now
     return row
 
 
@@ -41,7 +35,7 @@ def build_updated_row(change: Change, row: Row, *, now: datetime) -> Row | None:
         raise InvalidInputError("field_not_writable", message)
 
     latest_time = max(now, row["updated_at"])
-    updated_at = min(change.updated_at or latest_time, latest_time)
+    updated_at = min(change.values["updated_at"] or latest_time, latest_time)
     update_times = {
         **dict.fromkeys(
             table.updatable_columns_by_field_name.values(), format_instant(row["updated_at"])
@@ -62,5 +56,5 @@ def build_updated_row(change: Change, row: Row, *, now: datetime) -> Row | None:
         "updatedAt": max(updated_at, row["updated_at"]),
     }
     update_times.update(dict.fromkeys(winning_columns.values(), format_instant(updated_at)))
-    record = validate_fields(table.adapter, merged_fields)
-    return {**row, **vars(record), "field_update_times": update_times}
+    values = validate_fields(table.adapter, merged_fields)
+    return {**row, **values, "field_update_times": update_times}

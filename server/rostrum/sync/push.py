@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from rostrum.core.clock import get_current_time
 from rostrum.core.errors import ForbiddenError, NotFoundError, RostrumError
 from rostrum.models.sync import IdempotencyKey
 from rostrum.sync.batch import RecordBatch
@@ -67,8 +68,7 @@ class ChangeProcessor:
 
     def _apply_insert(self, change: Change, scope_id: str, row: Row) -> Status:
         if not row:
-            now = self.batch.current_time
-            new_row = build_inserted_row(change, scope_id=scope_id, user_id=self._user_id, now=now)
+            new_row = build_inserted_row(change, scope_id=scope_id, now=self.batch.current_time)
             self._references.resolve_row(change.table, new_row, row)
             write_pushed_row(self.batch, change.table, new_row)
         return "applied"
@@ -136,11 +136,12 @@ def push_changes(
     session: Session, *, user_id: UUID, pending_changes: Sequence[PendingChange]
 ) -> PushResponse:
     """Return one result per change, in the order of `pending_changes`."""
+    now = get_current_time()
     changes_by_index: dict[int, Change] = {}
     results_by_index: dict[int, ChangeResult] = {}
     for index, pending_change in enumerate(pending_changes):
         try:
-            changes_by_index[index] = parse_change(pending_change)
+            changes_by_index[index] = parse_change(pending_change, user_id=user_id, now=now)
         except RostrumError as error:
             results_by_index[index] = build_rejection(pending_change["id"], error)
 

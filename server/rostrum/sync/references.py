@@ -81,11 +81,12 @@ class ReferenceResolver:
         if reference.max_child_count is None:
             return
         counts = self._child_counts[reference]
-        if counts[parent_id] >= reference.max_child_count:
+        child_count = counts.get(parent_id, 0)
+        if child_count >= reference.max_child_count:
             parent = f"{reference.target.name} {parent_id}"
             message = f"{parent} has the maximum of {reference.max_child_count} child records"
             raise ConflictError("child_limit_exceeded", message)
-        counts[parent_id] += 1
+        counts[parent_id] = child_count + 1
 
     def _load_child_counts(
         self, table: SyncedTable, reference: Reference, parent_ids: set[UUID]

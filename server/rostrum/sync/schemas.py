@@ -4,7 +4,8 @@ from uuid import UUID
 from pydantic import Field, create_model
 from typing_extensions import TypedDict
 
-from rostrum.core.schemas import ApiSchema, Instant, Name
+from rostrum.core.instants import Instant
+from rostrum.core.schemas import ApiSchema, Name
 from rostrum.sync.tables import SYNCED_TABLES
 
 MAX_PUSH_CHANGES = 500

@@ -59,6 +59,9 @@ def post_push(user, content):
         ("maintenanceLogs", {"date": "2026-02-30"}),
         ("raceEvents", {"endDate": "2026-05-07"}),
         ("reminders", {"dueAt": None}),
+        ("reminders", {"dueAt": "2026-02-30T09:00:00.000Z"}),
+        ("reminders", {"dueAt": "2026-06-01T09:00:00.000"}),
+        ("reminders", {"dueAt": "1899-12-31T09:00:00.000Z"}),
         ("setups", {"values": {"frontRideHeightMm": float("nan")}}),
     ],
 )

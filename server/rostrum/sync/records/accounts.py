@@ -2,7 +2,8 @@ from typing import Literal
 
 from pydantic import StrictBool
 
-from rostrum.core.schemas import CurrencyCode, Instant, Name
+from rostrum.core.instants import Instant
+from rostrum.core.schemas import CurrencyCode, Name
 from rostrum.sync.records.base import SyncedRecord
 
 

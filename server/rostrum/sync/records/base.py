@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, StrictFloat, StrictInt
 
-from rostrum.core.schemas import ApiSchema, Instant, ShortName, ShortText
+from rostrum.core.instants import Instant
+from rostrum.core.schemas import ApiSchema, ShortName, ShortText
 from rostrum.models.base import SyncedModel
 
 RunMinutes = Annotated[StrictInt, Field(ge=0, le=100_000)]

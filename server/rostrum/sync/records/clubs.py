@@ -3,11 +3,11 @@ from uuid import UUID
 
 from pydantic import Field, StrictInt, model_validator
 
+from rostrum.core.instants import Instant
 from rostrum.core.schemas import (
     CalendarDate,
     CurrencyCode,
     FilePath,
-    Instant,
     LongText,
     Money,
     Name,

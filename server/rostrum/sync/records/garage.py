@@ -3,16 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, StrictInt, StringConstraints, model_validator
 
-from rostrum.core.schemas import (
-    CalendarDate,
-    FilePath,
-    Instant,
-    LongText,
-    Money,
-    Name,
-    ShortName,
-    ShortText,
-)
+from rostrum.core.instants import Instant
+from rostrum.core.schemas import CalendarDate, FilePath, LongText, Money, Name, ShortName, ShortText
 from rostrum.sync.records.base import RunMinutes, SetupValues, SyncedRecord
 
 PhotoPaths = Annotated[list[FilePath], Field(max_length=5)]

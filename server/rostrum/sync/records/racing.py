@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, StrictBool, StrictInt, model_validator
 
-from rostrum.core.schemas import CalendarDate, Instant, LongText, Name, ShortText
+from rostrum.core.instants import Instant
+from rostrum.core.schemas import CalendarDate, LongText, Name, ShortText
 from rostrum.sync.records.base import RunMinutes, SetupValues, SyncedRecord
 
 MIN_LAP_MS = 2_000
