@@ -6,6 +6,7 @@
  * - `scopeKind` is set for club tables; all others belong to the user's own scope.
  * - `fileField` holds a file path or a list of file paths.
  * - `bucketField` splits the table in memory, so that a write copies only a small part of it.
+ *   It holds the id of the parent, or of the record itself if the table has no parent.
  * - `isDeferred` tables are read from storage after the first screen is shown.
  * - `partitionSize` overrides the number of records per stored value.
  */
@@ -39,7 +40,7 @@ export const TABLES = {
   ledgerEntries: { scopeKind: 'ledger' },
   clubDocuments: { scopeKind: 'club', fileField: 'path' },
   clubTasks: { scopeKind: 'club' },
-  messages: { scopeKind: 'club', fileField: 'photoPath', isDeferred: true },
+  messages: { scopeKind: 'club', fileField: 'photoPath', bucketField: 'id', isDeferred: true },
 };
 
 export const TABLE_NAMES = Object.keys(TABLES);

@@ -1,4 +1,5 @@
 import { buildLapRecords, buildRecord } from '../../dev/recordFactory';
+import { sendMessage } from '../../src/store/club/chatThunks';
 import { importFile } from '../../src/store/localFiles';
 import { selectQueue } from '../../src/store/records/recordSelectors';
 import { insertRecord } from '../../src/store/records/recordThunks';
@@ -103,4 +104,16 @@ test('deletes at startup only the files that no record refers to', async () => {
   const { services } = await device.restartOffline();
 
   expect([...services.fileStore.blobsByName.keys()]).toEqual([expect.stringContaining(savedPath)]);
+});
+
+test('keeps the photo of a synced message at startup', async () => {
+  const club = buildRecord('clubs', { name: 'Valley RC Club' });
+  const { device } = await createAccountWithDevice({ clubs: [club] });
+  const photoPath = await device.dispatch(importFile('file:///track.jpg'));
+  device.dispatch(sendMessage({ clubId: club.id, photoPath }));
+  await device.syncNow();
+
+  const { services } = await device.restartOffline();
+
+  expect([...services.fileStore.blobsByName.keys()]).toEqual([expect.stringContaining(photoPath)]);
 });

@@ -1,4 +1,4 @@
-import { descending, quickselect } from 'd3-array';
+import { bisector, descending } from 'd3-array';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -14,11 +14,24 @@ const compareNewestFirst = (first, second) =>
   descending(first.createdAt, second.createdAt) ||
   descending(first.id, second.id);
 
-/** Returns the newest `count` messages, newest first, without sorting the whole thread. */
-export const listLatestMessages = (messages, count) =>
-  quickselect([...messages], count, 0, messages.length - 1, compareNewestFirst)
-    .slice(0, count)
-    .sort(compareNewestFirst);
+const countMessagesThrough = bisector(compareNewestFirst).right;
+
+export const sortNewestFirst = (messages) => [...messages].sort(compareNewestFirst);
+
+/**
+ * Merges lists that are sorted newest first, and returns the first `count` messages. The start of
+ * each list gives a cutoff, so that the rest of the thread is not read.
+ */
+export const listLatestMessages = (sortedLists, count) => {
+  const sampleSize = Math.ceil(count / sortedLists.length);
+  const cutoff = sortNewestFirst(sortedLists.flatMap((list) => list.slice(0, sampleSize)))[
+    count - 1
+  ];
+  const candidates = sortedLists.flatMap((list) =>
+    cutoff ? list.slice(0, countMessagesThrough(list, cutoff)) : list,
+  );
+  return sortNewestFirst(candidates).slice(0, count);
+};
 
 /**
  * Returns those of `latestMessages` (newest first) that others sent after `readAt`. On a device

@@ -7,6 +7,8 @@ const NO_RECORDS = [];
 const getBucket = (state, table, parentId) =>
   state.records.visible[table][getBucketKey(table, parentId)] ?? NO_RECORDS;
 
+const mergeBuckets = weakMapMemoize((buckets) => [].concat(...Object.values(buckets)));
+
 const getRecordsById = weakMapMemoize(indexById);
 
 // d3's `group` hashes every key, which is too slow for 100,000 laps. Most share the previous one.
@@ -24,12 +26,15 @@ const groupByField = weakMapMemoize((records, field) => {
   return groups;
 });
 
-/** Selects a whole table, in no particular order. Laps are selected per session instead. */
-export const selectRecords = (state, table) => getBucket(state, table);
+/** Selects a whole table as `{[bucketKey]: record[]}`. A write replaces only its own bucket. */
+export const selectBuckets = (state, table) => state.records.visible[table];
 
-/** Selects one record, or undefined. `parentId` is required for a table with a `bucketField`. */
+/** Selects a whole table, in no particular order. */
+export const selectRecords = (state, table) => mergeBuckets(selectBuckets(state, table));
+
+/** Selects one record, or undefined. `parentId` is required for a lap. */
 export const selectRecord = (state, table, id, parentId) =>
-  getRecordsById(getBucket(state, table, parentId)).get(id);
+  getRecordsById(getBucket(state, table, parentId ?? id)).get(id);
 
 /** Selects the records whose `field` equals `value`, in no particular order. */
 export const selectRecordsByField = (state, table, field, value) =>

@@ -87,7 +87,7 @@ const cascadeDeletion = (draft, deletedTable, deletedIds) => {
 export const applyChanges = (tables, changes) => {
   const draft = createDraft(tables);
   for (const { table, op, payload, parentId } of changes) {
-    const bucket = draft.openBucket(table, parentId);
+    const bucket = draft.openBucket(table, parentId ?? payload.id);
     const record = bucket.get(payload.id);
     if (op === 'insert' && !record) bucket.set(payload.id, payload);
     if (op === 'update' && record) bucket.set(payload.id, { ...record, ...payload });
@@ -105,6 +105,8 @@ export const applyPage = (tables, { records, deletions }) => {
   for (const [table, tableRecords] of Object.entries(records)) {
     tableRecords.forEach((record) => putRecord(draft, table, record));
   }
-  deletions.forEach(({ table, id, parentId }) => draft.openBucket(table, parentId).delete(id));
+  deletions.forEach(({ table, id, parentId }) =>
+    draft.openBucket(table, parentId ?? id).delete(id),
+  );
   return draft.buildTables();
 };

@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { group, range } from 'd3-array';
 import * as fc from 'fast-check';
 
 import {
@@ -6,6 +6,7 @@ import {
   formatUnreadCount,
   listLatestMessages,
   listUnreadMessages,
+  sortNewestFirst,
 } from '../../../src/domain/club/chat';
 
 const toInstant = (seconds) => new Date(seconds * 1000).toISOString();
@@ -20,15 +21,19 @@ const buildMessage = (seconds, fields) => ({
 
 const listIds = (messages) => messages.map(({ id }) => id);
 
-test('the latest messages are the end of the thread, whatever the order of arrival', () => {
+test('the latest messages are the end of the thread, however it is split', () => {
   const thread = range(700).map((seconds) => buildMessage(seconds));
   const property = fc.property(
     fc.shuffledSubarray(thread),
     fc.integer({ min: 1, max: 800 }),
-    (messages, count) => {
+    fc.func(fc.nat(40)),
+    (messages, count, getListIndex) => {
+      const lists = [...group(messages, ({ id }) => getListIndex(id)).values()].map(
+        sortNewestFirst,
+      );
       const expectedIds = listIds(messages).sort((first, second) => second - first);
 
-      expect(listIds(listLatestMessages(messages, count))).toEqual(expectedIds.slice(0, count));
+      expect(listIds(listLatestMessages(lists, count))).toEqual(expectedIds.slice(0, count));
     },
   );
 
@@ -39,7 +44,7 @@ test('messages that reached the server together keep the order in which they wer
   const sentAt = toInstant(9);
   const messages = [buildMessage(1, { id: 'b', sentAt }), buildMessage(2, { id: 'a', sentAt })];
 
-  expect(listIds(listLatestMessages(messages, 10))).toEqual(['a', 'b']);
+  expect(listIds(sortNewestFirst(messages))).toEqual(['a', 'b']);
 });
 
 describe('unread messages', () => {
