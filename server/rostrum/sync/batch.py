@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, delete, select
+from sqlalchemy import Executable, delete
 from sqlalchemy.orm import Session
 
 from rostrum.core.bulk_writes import insert_rows, update_rows
@@ -16,6 +16,7 @@ from rostrum.sync.batch_queries import (
     LOCK_SCOPES_QUERY,
     SET_VERSION_STATEMENT,
     TOMBSTONES,
+    build_filter_query,
     build_rows_and_tombstones_query,
     build_rows_query,
 )
@@ -75,7 +76,7 @@ class RecordBatch:
         return (scope_id, table.name, record_id) in self._tombstone_keys
 
     def find_rows(self, table: SyncedTable, **column_values: Any) -> list[Row]:
-        for row in self._fetch_rows(select(table.sql_table).filter_by(**column_values)):
+        for row in self._fetch_rows(build_filter_query(table, *column_values), column_values):
             self._cache_row(table, row)
         return [
             row
@@ -161,7 +162,7 @@ class RecordBatch:
             self._cache_row(table, row)
         return [row for row in self._rows[table].values() if row and row[column] in target_ids]
 
-    def _fetch_rows(self, query: Executable, parameters: dict[str, str] | None = None) -> list[Row]:
+    def _fetch_rows(self, query: Executable, parameters: dict[str, Any]) -> list[Row]:
         result = self.session.execute(query, parameters)
         columns = list(result.keys())
         return [dict(zip(columns, values, strict=True)) for values in result.all()]

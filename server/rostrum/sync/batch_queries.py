@@ -23,6 +23,11 @@ def build_rows_query(table: SyncedTable, column: str) -> Executable:
 
 
 @cache
+def build_filter_query(table: SyncedTable, *columns: str) -> Executable:
+    return select(table.sql_table).filter_by(**{column: bindparam(column) for column in columns})
+
+
+@cache
 def build_rows_and_tombstones_query(table: SyncedTable) -> Executable:
     """Each result holds either a row of `table` or a tombstone, and NULL for the other."""
     rows = select(table.sql_table).where(match_any_id(table.sql_table.c.id))

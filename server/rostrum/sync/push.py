@@ -4,15 +4,14 @@ from collections.abc import Sequence
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from rostrum.core.clock import get_current_time
 from rostrum.core.errors import ForbiddenError, NotFoundError, RostrumError
-from rostrum.models.sync import IdempotencyKey
 from rostrum.sync.batch import RecordBatch
 from rostrum.sync.changes import Change, parse_change
 from rostrum.sync.declarations import Row
+from rostrum.sync.idempotency import AppliedUpdates
 from rostrum.sync.merge import build_inserted_row, build_updated_row
 from rostrum.sync.references import ReferenceResolver
 from rostrum.sync.schemas import ChangeResult, PendingChange, PushResponse
@@ -46,7 +45,7 @@ class ChangeProcessor:
         readable_scope_ids = list_scope_ids(user_id, self._roles_by_club_id)
         self._writable_scope_ids = set(filter(self.batch.has_scope, readable_scope_ids))
         self._references = ReferenceResolver(self.batch, changes)
-        self._applied_change_ids = self._get_applied_change_ids(changes)
+        self._applied_updates = AppliedUpdates(self.batch, user_id, changes)
 
     def apply_change(self, change: Change) -> Status:
         """Apply `change` to the batch, or raise a RostrumError and leave the batch unchanged."""
@@ -54,7 +53,7 @@ class ChangeProcessor:
         row = self.batch.get_row(change.table, change.record_id) or {}
         if self.batch.has_tombstone(change.table, scope_id, change.record_id):
             return "applied" if change.operation == "delete" else "superseded"
-        if change.operation == "update" and change.id in self._applied_change_ids:
+        if change.operation == "update" and change.id in self._applied_updates:
             return "applied"
 
         if not self._is_authorized(change, scope_id, row):
@@ -65,6 +64,10 @@ class ChangeProcessor:
         if change.operation == "update":
             return self._apply_update(change, row)
         return self._apply_delete(change, scope_id, row)
+
+    def flush(self) -> None:
+        self._applied_updates.flush()
+        self.batch.flush()
 
     def _apply_insert(self, change: Change, scope_id: str, row: Row) -> Status:
         if not row:
@@ -82,8 +85,7 @@ class ChangeProcessor:
             return "superseded"
         self._references.resolve_row(change.table, new_row, row)
         write_pushed_row(self.batch, change.table, new_row)
-        self._applied_change_ids.add(change.id)
-        self.batch.session.add(IdempotencyKey(user_id=self._user_id, change_id=change.id))
+        self._applied_updates.add(change.id)
         return "applied"
 
     def _apply_delete(self, change: Change, scope_id: str, row: Row) -> Status:
@@ -118,15 +120,6 @@ class ChangeProcessor:
         )
         return change.table.write_rule(request)
 
-    def _get_applied_change_ids(self, changes: Sequence[Change]) -> set[str]:
-        update_ids = [change.id for change in changes if change.operation == "update"]
-        if not update_ids:
-            return set()
-        query = select(IdempotencyKey.change_id).where(
-            IdempotencyKey.user_id == self._user_id, IdempotencyKey.change_id.in_(update_ids)
-        )
-        return set(self.batch.session.scalars(query))
-
 
 def build_rejection(change_id: str, error: RostrumError) -> ChangeResult:
     return {"id": change_id, "status": "rejected", "code": error.code, "message": error.message}
@@ -151,7 +144,7 @@ def push_changes(
             results_by_index[index] = {"id": change.id, "status": processor.apply_change(change)}
         except RostrumError as error:
             results_by_index[index] = build_rejection(change.id, error)
-    processor.batch.flush()
+    processor.flush()
 
     results = [results_by_index[index] for index in range(len(pending_changes))]
     return PushResponse.model_construct(results=results, server_time=processor.batch.current_time)

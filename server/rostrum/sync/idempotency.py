@@ -1,0 +1,41 @@
+"""Recognizes a repeated update by its change id."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, bindparam, func, select
+
+from rostrum.core.bulk_writes import insert_rows
+from rostrum.models.base import Model
+from rostrum.sync.batch import RecordBatch
+from rostrum.sync.changes import Change
+
+KEYS = Model.metadata.tables["idempotency_keys"]
+STORED_IDS_QUERY = select(KEYS.c.change_id).where(
+    KEYS.c.user_id == bindparam("user_id"),
+    KEYS.c.change_id.in_(select(func.unnest(bindparam("change_ids", type_=ARRAY(Text))))),
+)
+
+
+class AppliedUpdates:
+    """The change ids of a user's applied updates. `batch` must have locked the user's scope."""
+
+    def __init__(self, batch: RecordBatch, user_id: UUID, changes: Sequence[Change]) -> None:
+        self._batch = batch
+        self._user_id = user_id
+        self._stored_ids: set[str] = set()
+        self._new_ids: set[str] = set()
+        if update_ids := [change.id for change in changes if change.operation == "update"]:
+            parameters = {"user_id": user_id, "change_ids": update_ids}
+            self._stored_ids.update(batch.session.scalars(STORED_IDS_QUERY, parameters))
+
+    def __contains__(self, change_id: str) -> bool:
+        return change_id in self._stored_ids or change_id in self._new_ids
+
+    def add(self, change_id: str) -> None:
+        self._new_ids.add(change_id)
+
+    def flush(self) -> None:
+        shared_values = {"user_id": self._user_id, "created_at": self._batch.current_time}
+        rows = [{**shared_values, "change_id": change_id} for change_id in self._new_ids]
+        insert_rows(self._batch.session, KEYS, rows)
