@@ -133,7 +133,7 @@ test('the shared history keeps a title that looks like a formula as text', async
 
   const content = await readSharedFile(page, 'Share history as CSV');
 
-  expect(content.toString().split('\r\n')[1]).toBe(`2026-05-08,Servicing,"'=1+1",12.50,,,,,,,`);
+  expect(content.toString().split('\r\n')[1]).toBe(`2026-05-08,Servicing,"'=1+1",12.5,,,,,,,`);
 });
 
 test('deleting a car deletes its logs on the server and keeps its sessions', async ({

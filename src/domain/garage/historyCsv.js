@@ -32,7 +32,7 @@ export const formatHistoryCsv = (entries, { currency, getLaps }) =>
         entry.date,
         getEntryLabel(entry),
         entry.title,
-        record.cost,
+        record.cost ? Number(record.cost) : null,
         record.runMinutes,
         record.parts?.join('; '),
         record.notes,

@@ -7,6 +7,7 @@ import {
 } from '../../../src/domain/garage/history';
 import { formatHistoryCsv } from '../../../src/domain/garage/historyCsv';
 import { groupByMonth } from '../../../src/domain/monthSections';
+import { mockNumberLocale } from '../../support/locale';
 import { buildStoredRecord, toInstant } from '../../support/storedRecord';
 
 const buildEntries = ({ logs = [], ...records }) =>
@@ -79,4 +80,17 @@ test('the CSV has a session’s result', () => {
   expect(parseCsvRows(entries, [{ ms: 19_214 }, { ms: 20_000 }])).toMatchObject([
     { Laps: '2', 'Total time (s)': '39.214', 'Best lap (s)': '19.214' },
   ]);
+});
+
+describe('in a locale with a decimal comma', () => {
+  mockNumberLocale('de-DE');
+
+  test.each([
+    ['12.05', '12,05'],
+    [null, ''],
+  ])('the CSV has the cost %j as %j', (cost, expectedCell) => {
+    const logs = [buildLog({ cost })];
+
+    expect(parseCsvRows(buildEntries({ logs }))).toMatchObject([{ 'Cost (EUR)': expectedCell }]);
+  });
 });
