@@ -66,6 +66,18 @@ describe('list', () => {
     expect(screen.getByText('Glow plug')).toBeOnTheScreen();
   });
 
+  test('stays unfiltered when the emptied category gets a new item', async () => {
+    const { account } = await openGearTab();
+    await pressControl('radio', 'Batteries');
+    await account.deleteRecord('gearItems', BATTERY);
+    await advanceTime(1000);
+
+    await account.insertRecord('gearItems', { category: 'batteries' });
+    await advanceTime(1000);
+
+    expect(screen.getByRole('radio', { name: 'Batteries' })).not.toBeChecked();
+  });
+
   test('prints labels for the filtered list only', async () => {
     const { services } = await openGearTab();
     await pressControl('radio', 'Batteries');

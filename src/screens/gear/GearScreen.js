@@ -29,15 +29,19 @@ const GearScreen = ({ navigation }) => {
   const items = useRecords('gearItems');
   const isLoaded = useIsTableLoaded('gearItems');
   const [query, setQuery] = useState('');
-  const [selectedCategory, setSelectedCategory] = useState(null);
+  const [category, setCategory] = useState(null);
   const [isAdding, setIsAdding] = useState(false);
   const [isPrinting, setIsPrinting] = useState(false);
-  const index = useMemo(() => buildGearIndex(items), [items]);
-  // A category has no chip after its last item is removed, so it must stop filtering.
-  const category = index.some(({ value }) => value === selectedCategory) ? selectedCategory : null;
-  const sections = useMemo(() => searchGear(index, { query, category }), [index, query, category]);
+  const gearIndex = useMemo(() => buildGearIndex(items), [items]);
+  const sections = useMemo(
+    () => searchGear(gearIndex, { query, category }),
+    [gearIndex, query, category],
+  );
   const hasItems = items.length > 0;
   const hasResults = sections.some(({ data }) => data.length > 0);
+
+  // A category has no chip after its last item is removed, so it must stop filtering.
+  if (category !== null && !gearIndex.some(({ value }) => value === category)) setCategory(null);
 
   const openItem = useCallback(
     (gearId) => navigation.navigate('GearItem', { gearId }),
@@ -48,7 +52,7 @@ const GearScreen = ({ navigation }) => {
 
   const clearFilter = () => {
     setQuery('');
-    setSelectedCategory(null);
+    setCategory(null);
   };
 
   const renderEmptyView = () => {
@@ -96,11 +100,11 @@ const GearScreen = ({ navigation }) => {
           />
           <ChipGroup
             label="Category"
-            options={[ALL_CATEGORIES_OPTION, ...index]}
+            options={[ALL_CATEGORIES_OPTION, ...gearIndex]}
             value={category}
             isScrollable
             isOnBrand
-            onChange={setSelectedCategory}
+            onChange={setCategory}
           />
         </>
       )}
