@@ -90,6 +90,14 @@ describe('a new log with the title of an open reminder', () => {
     expect(await account.pullRecords('reminders')).toMatchObject([{ dueRunMinutes: 252 }]);
   });
 
+  test('restarts a reminder whose first date is more than one interval away', async () => {
+    await fillLogForm({ dueRunMinutes: null, dueAt: toInstant('2026-08-01T18:00'), repeatDays: 7 });
+
+    await pressButton('Save');
+
+    expect(screen.getByText('May 27, in 7 days')).toBeOnTheScreen();
+  });
+
   test('leaves the reminder open when its switch is off', async () => {
     const { account } = await fillLogForm();
     await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', false));
@@ -108,6 +116,56 @@ describe('a new log with the title of an open reminder', () => {
     expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: null }]);
   });
 });
+
+describe.each([
+  ['date', { dueAt: PAST_INSTANT, repeatDays: 7 }, 'May 27, in 7 days'],
+  ['run-time', { ...FIRED_FIELDS, repeatRunMinutes: 120 }, '120 of 120 min left'],
+])('after Mark done restarted a %s reminder', (_, fields, expectedProgress) => {
+  const fillLogForm = async () => {
+    const app = await renderGarage({ ...fields, createdAt: toInstant('2026-03-01T12:00') });
+    await pressButton('Done: Change diff oil');
+    await pressButton('Mark done');
+    await pressButton(/^Buggy 8 · Nitro/);
+    await pressButton('Add a log entry');
+    await fillField('Title', 'Change diff oil');
+    return app;
+  };
+
+  test('a job from an earlier interval leaves it unchanged', async () => {
+    const { services } = await fillLogForm();
+    await pickDate(services, /^Date/, '2026-04-01T12:00');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
+  });
+
+  test('a job of today offers to complete it', async () => {
+    await fillLogForm();
+
+    expect(screen.getByText('Mark reminder done')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['2026-05-19T12:00', 'done'],
+  ['2026-03-01T12:00', null],
+])(
+  'a job of May 8 that is logged again for %s sets the resolution of its reminder to %s',
+  async (localTime, expectedResolution) => {
+    const { account, services } = await renderGarage({ logId: RUN.id, dueAt: PAST_INSTANT });
+    await pressButton(/^Buggy 8 · Nitro/);
+    await pressButton(/^Shock rebuild/);
+    await pressButton('Log again');
+    await pickDate(services, /^Date/, localTime);
+
+    await pressButton('Save');
+
+    expect(await account.pullRecords('reminders')).toMatchObject([
+      { resolution: expectedResolution },
+    ]);
+  },
+);
 
 test('Undo restores the interval of a repeating reminder', async () => {
   await renderGarage({ ...FIRED_FIELDS, repeatRunMinutes: 120 });

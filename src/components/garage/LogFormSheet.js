@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import LogFields from './LogFields';
-import { appendPart, findJobReminder } from '../../domain/garage/logValues';
+import { appendPart } from '../../domain/garage/logValues';
 import {
   buildDefaultTrigger,
   getTrigger,
   isRepeatingReminder,
 } from '../../domain/reminders/reminderEdits';
 import { formatRepeatInterval } from '../../domain/reminders/reminderState';
-import { useRecordsByField } from '../../hooks/useRecords';
 import { saveLog } from '../../store/garage/logThunks';
 import { getDefaultFields } from '../../store/records/recordThunks';
-import { selectLogReminder } from '../../store/reminders/reminderSelectors';
+import { selectJobReminder, selectLogReminder } from '../../store/reminders/reminderSelectors';
 import { getToday } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import DeletedRecordNotice from '../forms/DeletedRecordNotice';
@@ -21,16 +20,17 @@ import SwitchField from '../forms/SwitchField';
 import FormSheet from '../modals/FormSheet';
 import TriggerFields from '../reminders/TriggerFields';
 
-const CompletionField = ({ getJobReminder }) => {
-  const jobReminder = getJobReminder(useWatch());
-  if (!jobReminder) return null;
+const CompletionField = ({ selectOfferedReminder }) => {
+  const values = useWatch();
+  const offeredReminder = useSelector((state) => selectOfferedReminder(state, values));
+  if (!offeredReminder) return null;
 
-  const interval = formatRepeatInterval(jobReminder);
+  const interval = formatRepeatInterval(offeredReminder);
   return (
     <SwitchField
       name="shouldCompleteReminder"
       label="Mark reminder done"
-      hint={joinDetails(jobReminder.title, interval && `Due again after ${interval}`)}
+      hint={joinDetails(offeredReminder.title, interval && `Due again after ${interval}`)}
     />
   );
 };
@@ -39,8 +39,9 @@ const CompletionField = ({ getJobReminder }) => {
 const canSetReminder = (completedReminder) =>
   !completedReminder || !isRepeatingReminder(completedReminder);
 
-const LogTriggerFields = ({ getCompletedReminder }) => {
-  const completedReminder = getCompletedReminder(useWatch());
+const LogTriggerFields = ({ selectCompletedReminder }) => {
+  const values = useWatch();
+  const completedReminder = useSelector((state) => selectCompletedReminder(state, values));
   if (!canSetReminder(completedReminder)) return null;
 
   return (
@@ -53,12 +54,12 @@ const LogTriggerFields = ({ getCompletedReminder }) => {
 
 /**
  * Edits `log` and the reminder set on it, or creates a log from `newLogValues`. A new log offers to
- * complete `jobReminder`, or else the car's open reminder with the same title.
+ * complete `jobReminder`, or else the result of `selectJobReminder`. `originalLogId` is the log that
+ * `newLogValues` were copied from.
  */
-const LogFormSheet = ({ car, log, newLogValues, jobReminder, onClose }) => {
+const LogFormSheet = ({ car, log, newLogValues, jobReminder, originalLogId, onClose }) => {
   const dispatch = useDispatch();
-  const logs = useRecordsByField('maintenanceLogs', 'carId', car.id);
-  const reminders = useRecordsByField('reminders', 'carId', car.id);
+  const store = useStore();
   const currentReminder = useSelector((state) => selectLogReminder(state, log?.id));
   const [reminder] = useState(currentReminder);
   const today = getToday();
@@ -73,14 +74,15 @@ const LogFormSheet = ({ car, log, newLogValues, jobReminder, onClose }) => {
     trigger: reminder ? getTrigger(reminder, today) : buildDefaultTrigger('none', today),
   };
 
-  const getJobReminder = (values) => jobReminder ?? findJobReminder(values, { reminders, logs });
-  const getCompletedReminder = (values) =>
-    values.shouldCompleteReminder ? getJobReminder(values) : undefined;
+  const selectOfferedReminder = (state, values) =>
+    jobReminder ?? selectJobReminder(state, values, originalLogId);
+  const selectCompletedReminder = (state, values) =>
+    values.shouldCompleteReminder ? selectOfferedReminder(state, values) : undefined;
 
   const handleSave = (values) => {
     const { newPart, shouldCompleteReminder, trigger: chosenTrigger, ...logValues } = values;
     const fields = { ...logValues, parts: appendPart(values.parts, newPart) };
-    const completedReminder = getCompletedReminder(values);
+    const completedReminder = selectCompletedReminder(store.getState(), values);
     const trigger = canSetReminder(completedReminder) ? chosenTrigger : { type: 'none' };
     dispatch(saveLog({ log, fields, reminder, trigger, completedReminder }));
   };
@@ -96,9 +98,9 @@ const LogFormSheet = ({ car, log, newLogValues, jobReminder, onClose }) => {
       <DeletedRecordNotice table="maintenanceLogs" record={log} noun="entry" />
       <LogFields
         car={car}
-        afterTitle={!log && <CompletionField getJobReminder={getJobReminder} />}
+        afterTitle={!log && <CompletionField selectOfferedReminder={selectOfferedReminder} />}
       />
-      <LogTriggerFields getCompletedReminder={getCompletedReminder} />
+      <LogTriggerFields selectCompletedReminder={selectCompletedReminder} />
     </FormSheet>
   );
 };

@@ -2,14 +2,13 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import LogDetails from './LogDetails';
 import LogFormSheet from './LogFormSheet';
 import { buildRepeatedLogValues, getLogCategory } from '../../domain/garage/logValues';
 import { useRecord } from '../../hooks/useRecords';
 import { deleteLog } from '../../store/garage/logThunks';
-import { selectLogReminder } from '../../store/reminders/reminderSelectors';
 import { formatLongDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import RowGroup from '../cards/RowGroup';
@@ -18,18 +17,14 @@ import Sheet from '../modals/Sheet';
 import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
 
-const RepeatLogSheet = ({ car, log, onClose }) => {
-  const reminder = useSelector((state) => selectLogReminder(state, log.id));
-
-  return (
-    <LogFormSheet
-      car={car}
-      newLogValues={buildRepeatedLogValues(log)}
-      jobReminder={reminder}
-      onClose={onClose}
-    />
-  );
-};
+const RepeatLogSheet = ({ car, log, onClose }) => (
+  <LogFormSheet
+    car={car}
+    newLogValues={buildRepeatedLogValues(log)}
+    originalLogId={log.id}
+    onClose={onClose}
+  />
+);
 
 const DeleteLogDialog = ({ log, onClose }) => {
   const dispatch = useDispatch();

@@ -2,7 +2,6 @@
 import { descending, greatest, sort } from 'd3-array';
 
 import { COMMON_LOG_TITLES, LOG_CATEGORIES } from '../../constants/garage';
-import { toDateString } from '../../utils/dates';
 import { normalizeText } from '../../utils/text';
 
 export const DEFAULT_LOG_CATEGORY = 'service';
@@ -27,18 +26,8 @@ const findCommonCategory = (title) =>
   );
 
 /** `title` is an error object while the form's text is invalid. */
-const hasTitle = (record, title) =>
+export const hasTitle = (record, title) =>
   typeof title === 'string' && normalizeText(record.title) === normalizeText(title);
-
-/** Finds the open reminder that a new log fulfills. A job from before its start fulfills none. */
-export const findJobReminder = ({ title, date }, { reminders, logs }) => {
-  const getStartDate = ({ logId, createdAt }) =>
-    logs.find(({ id }) => id === logId)?.date ?? toDateString(createdAt);
-  return reminders.find(
-    (reminder) =>
-      !reminder.resolution && hasTitle(reminder, title) && date >= getStartDate(reminder),
-  );
-};
 
 /** Takes the category and parts from the last time that the reminder's job was logged. */
 export const buildReminderLogValues = ({ title, logId }, carLogs) => {

@@ -15,6 +15,8 @@ export const sumRunMinutes = (records) => sum(records, ({ runMinutes }) => runMi
 export const getRunSortKey = ({ date, createdAt }) =>
   `${min([date, toDateString(createdAt)])} ${createdAt}`;
 
+export const getSortKeyDate = (sortKey) => sortKey.split(' ')[0];
+
 export const convertLogToRun = (log) => ({
   id: log.id,
   sortKey: getRunSortKey(log),

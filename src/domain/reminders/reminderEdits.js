@@ -1,11 +1,19 @@
 // The fields that each edit writes to a reminder. A `trigger` is the value that forms edit:
 // `{type: 'none' | 'date' | 'runTime', dueAt, repeatDays, intervalMinutes, isRepeating}`.
+import { max, min } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 
+import { toDateString } from '../../utils/dates';
 import { pickChangedFields } from '../../utils/objects';
-import { findLastRunInTotal, getRunSortKey, sumRunMinutesThrough } from '../garage/runTime';
+import {
+  findLastRunInTotal,
+  getRunSortKey,
+  getSortKeyDate,
+  sumRunMinutesThrough,
+} from '../garage/runTime';
 
 const DEFAULT_DELAY_DAYS = 7;
 const DEFAULT_TIME_OF_DAY = { hours: 18 };
@@ -88,8 +96,18 @@ const getStartSortKey = ({ logId, createdAt, startRunMinutes }, runs) => {
   if (logRun) return logRun.sortKey;
   const creationSortKey = getRunSortKey({ createdAt });
   const laterRuns = runs.filter(({ sortKey }) => sortKey > creationSortKey);
-  const minutesUntilRestart = startRunMinutes - sumRunMinutesThrough(runs, creationSortKey);
+  const minutesUntilRestart = (startRunMinutes ?? 0) - sumRunMinutesThrough(runs, creationSortKey);
   return findLastRunInTotal(laterRuns, minutesUntilRestart)?.sortKey ?? creationSortKey;
+};
+
+/** Returns the date on which the current interval started. `runs` are those of the car. */
+export const getStartDate = (reminder, runs) => {
+  const { logId, dueAt, repeatDays, updatedAt } = reminder;
+  const startDate = getSortKeyDate(getStartSortKey(reminder, runs));
+  if (logId !== null || repeatDays === null) return startDate;
+  // A restart is not stored. It is one interval before `dueAt`, and no later than the last edit.
+  const restartDate = toDateString(min([subDays(dueAt, repeatDays), new Date(updatedAt)]));
+  return max([startDate, restartDate]);
 };
 
 /**

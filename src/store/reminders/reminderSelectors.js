@@ -1,6 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { selectCarRunMinutes } from '../garage/garageSelectors';
+import { hasTitle } from '../../domain/garage/logValues';
+import { getStartDate } from '../../domain/reminders/reminderEdits';
+import { selectCarRunMinutes, selectCarRuns } from '../garage/garageSelectors';
 import { selectRecord, selectRecords, selectRecordsByField } from '../records/recordSelectors';
 
 const buildItem = weakMapMemoize((reminder, subjectName, runMinutes) => ({
@@ -31,3 +33,16 @@ export const selectReminderItems = (state) =>
 /** Selects the open reminder that was set on a log, or undefined. */
 export const selectLogReminder = (state, logId) =>
   selectRecordsByField(state, 'reminders', 'logId', logId).find(({ resolution }) => !resolution);
+
+/**
+ * Selects the open reminder that a new log fulfills: the one set on `originalLogId`, or else one
+ * with the log's title. A log dated before a reminder's start does not fulfill it.
+ */
+export const selectJobReminder = (state, { carId, title, date }, originalLogId) => {
+  const sameTitleReminders = selectRecordsByField(state, 'reminders', 'carId', carId).filter(
+    (reminder) => !reminder.resolution && hasTitle(reminder, title),
+  );
+  return [selectLogReminder(state, originalLogId), ...sameTitleReminders]
+    .filter(Boolean)
+    .find((reminder) => date >= getStartDate(reminder, selectCarRuns(state, carId)));
+};
