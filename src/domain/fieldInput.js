@@ -16,23 +16,25 @@ export const parseTextInput = (text, { maxLength = Infinity } = {}) => {
 export const formatNumberInput = (value, options) =>
   formatNumber(value, { useGrouping: false, ...options });
 
-export const parseNumberInput = (text, { decimalCount = 0, minimum = 0, maximum = Infinity }) => {
-  const candidates = parseNumberCandidates(text);
-  if (candidates.length === 0) return { errorMessage: 'Enter a number.' };
+const describeDecimalLimit = (decimalCount) => {
+  if (decimalCount === 0) return 'Enter a whole number.';
+  if (decimalCount === 1) return 'Use at most one decimal place.';
+  return `Use at most ${decimalCount} decimal places.`;
+};
 
-  // With two candidates, the separator is decimal in the first and groups digits in the second.
-  const value = decimalCount === 0 ? candidates.at(-1) : candidates[0];
-  if (decimalCount > 0 && Math.abs(candidates[1]) <= maximum) {
-    const [decimalText, groupedText] = candidates.map((item) =>
-      formatNumberInput(item, { maximumFractionDigits: 2 }),
-    );
+export const parseNumberInput = (text, { decimalCount = 0, minimum = 0, maximum = Infinity }) => {
+  // `groupedValue` exists only when the separator can also group digits, as in "1,250".
+  const [decimalValue, groupedValue] = parseNumberCandidates(text);
+  if (decimalValue === undefined) return { errorMessage: 'Enter a number.' };
+
+  if (decimalCount > 0 && groupedValue !== undefined && Math.abs(groupedValue) <= maximum) {
+    const groupedText = formatNumberInput(groupedValue);
+    const decimalText = formatNumberInput(decimalValue, { maximumFractionDigits: 2 });
     return { errorMessage: `That can be read two ways. Type ${groupedText} or ${decimalText}.` };
   }
+  const value = decimalCount === 0 ? (groupedValue ?? decimalValue) : decimalValue;
   if (Number(value.toFixed(decimalCount)) !== value) {
-    const places = decimalCount === 1 ? 'one decimal place' : `${decimalCount} decimal places`;
-    return {
-      errorMessage: decimalCount === 0 ? 'Enter a whole number.' : `Use at most ${places}.`,
-    };
+    return { errorMessage: describeDecimalLimit(decimalCount) };
   }
   if (value < minimum) return { errorMessage: `Enter ${formatNumber(minimum)} or more.` };
   if (value > maximum) return { errorMessage: `Enter ${formatNumber(maximum)} or less.` };
@@ -41,7 +43,7 @@ export const parseNumberInput = (text, { decimalCount = 0, minimum = 0, maximum 
 
 /** The value is a decimal string with two places. */
 export const parseAmountInput = (text, { minimum = 0 } = {}) => {
-  const digits = text.replace(/[$€£¥]/, '');
-  const result = parseNumberInput(digits, { decimalCount: 2, minimum, maximum: MAX_AMOUNT });
+  const numberText = text.replace(/[$€£¥]/, '');
+  const result = parseNumberInput(numberText, { decimalCount: 2, minimum, maximum: MAX_AMOUNT });
   return result.errorMessage ? result : { value: result.value.toFixed(2) };
 };
