@@ -1,14 +1,14 @@
 // Lengths are stored in millimeters. `units` is the user's setting: metric or imperial.
 export const LENGTH_UNITS = {
-  metric: { symbol: 'mm', millimeters: 1, decimalCount: 2 },
-  imperial: { symbol: 'in', millimeters: 25.4, decimalCount: 3 },
+  metric: { symbol: 'mm', millimetersPerUnit: 1, decimalCount: 2 },
+  imperial: { symbol: 'in', millimetersPerUnit: 25.4, decimalCount: 3 },
 };
 
 const GAUGE_STEPS_PER_MM = 20;
 
 export const convertFromMillimeters = (lengthMm, units, extraDecimalCount = 0) => {
-  const { millimeters, decimalCount } = LENGTH_UNITS[units];
-  return Number((lengthMm / millimeters).toFixed(decimalCount + extraDecimalCount));
+  const { millimetersPerUnit, decimalCount } = LENGTH_UNITS[units];
+  return Number((lengthMm / millimetersPerUnit).toFixed(decimalCount + extraDecimalCount));
 };
 
 /**
@@ -16,7 +16,7 @@ export const convertFromMillimeters = (lengthMm, units, extraDecimalCount = 0) =
  * 26 mm and compares equal to a setup that was entered in millimeters.
  */
 export const convertToMillimeters = (length, units) => {
-  const exactMm = length * LENGTH_UNITS[units].millimeters;
+  const exactMm = length * LENGTH_UNITS[units].millimetersPerUnit;
   const snappedMm = Math.round(exactMm * GAUGE_STEPS_PER_MM) / GAUGE_STEPS_PER_MM;
   return convertFromMillimeters(snappedMm, units) === length
     ? snappedMm

@@ -34,7 +34,7 @@ export const getSelectedOption = ({ value, option }) => (value < 0 ? -1 : option
 const buildNumberType = (limits, readNumber = (value) => ({ value })) => ({
   inputMode: limits.decimalCount ? 'decimal' : 'numeric',
   parseText: (text) => parseNumberInput(text, limits),
-  formatValue: (value) => formatNumberInput(value),
+  formatValue: formatNumberInput,
   readStored: (stored) => (typeof stored === 'number' ? readNumber(stored) : null),
   buildStored: ({ value }) => value,
 });
@@ -79,7 +79,7 @@ const INPUT_TYPES = {
     inputMode: 'decimal',
     options: OIL_OPTIONS,
     parseText: parseViscosity,
-    formatValue: (value) => formatNumberInput(value),
+    formatValue: formatNumberInput,
     readStored: (stored) => {
       const oil = parseOil(stored);
       return oil && { value: oil.viscosity, option: oil.unit };

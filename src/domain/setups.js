@@ -1,4 +1,4 @@
-import { sort } from 'd3-array';
+import { range, sort } from 'd3-array';
 
 import { convertFromMillimeters, LENGTH_UNITS } from './lengths';
 import RECORD_FIELDS from '../constants/recordFields.json';
@@ -81,7 +81,7 @@ const normalizeCaseAndSpacing = (text) => text?.normalize().toLowerCase().replac
 
 /** Adds decimals until the texts differ, so that two different values are never displayed alike. */
 const compareField = (field, firstValue, secondValue, units) => {
-  const formatPair = (extraDecimalCount) => {
+  const buildRow = (extraDecimalCount) => {
     const firstText = formatValue(field, firstValue, units, extraDecimalCount);
     const secondText = formatValue(field, secondValue, units, extraDecimalCount);
     const isDifferent = normalizeCaseAndSpacing(firstText) !== normalizeCaseAndSpacing(secondText);
@@ -89,12 +89,12 @@ const compareField = (field, firstValue, secondValue, units) => {
   };
 
   if (firstValue !== secondValue) {
-    for (let decimalCount = 0; decimalCount <= MAX_EXTRA_DECIMAL_COUNT; decimalCount += 1) {
-      const row = formatPair(decimalCount);
+    for (const extraDecimalCount of range(MAX_EXTRA_DECIMAL_COUNT + 1)) {
+      const row = buildRow(extraDecimalCount);
       if (row.isDifferent) return row;
     }
   }
-  return formatPair(0);
+  return buildRow(0);
 };
 
 /**

@@ -36,15 +36,15 @@ const CarFigures = ({ carId }) => {
   const sessionCount = useSelector((state) => selectCarSessions(state, carId).length);
   const costMinorUnits = useMemo(() => sumCostMinorUnits(logs), [logs]);
   const costOptions = costMinorUnits >= MIN_ROUNDED_MINOR_UNITS ? WHOLE_UNIT_OPTIONS : {};
-  const valuesByLabel = {
-    'Run time': formatRunTime(runMinutes),
-    Spent: formatMoney(costMinorUnits, currency, costOptions),
-    [sessionCount === 1 ? 'Session' : 'Sessions']: formatNumber(sessionCount),
-  };
+  const figures = [
+    { label: 'Run time', value: formatRunTime(runMinutes) },
+    { label: 'Spent', value: formatMoney(costMinorUnits, currency, costOptions) },
+    { label: sessionCount === 1 ? 'Session' : 'Sessions', value: formatNumber(sessionCount) },
+  ];
 
   return (
     <View style={styles.figures}>
-      {Object.entries(valuesByLabel).map(([label, value]) => (
+      {figures.map(({ label, value }) => (
         <Figure key={label} label={label} value={value} isOnBrand style={styles.figure} />
       ))}
     </View>

@@ -52,8 +52,10 @@ export const sortLogsByRelevance = (logs, carId) =>
 /** Returns the driver's earlier titles in `category`, then the common ones for the power type. */
 export const listTitleSuggestions = ({ sortedLogs, car, category }) => {
   const categoryLogs = sortedLogs.filter((log) => log.category === category);
-  const { [car.powerType]: powerTypeTitles = [], any } = COMMON_LOG_TITLES[category];
-  return [...new Set([...categoryLogs.map(({ title }) => title), ...powerTypeTitles, ...any])];
+  const { [car.powerType]: powerTypeTitles = [], any: generalTitles } = COMMON_LOG_TITLES[category];
+  return [
+    ...new Set([...categoryLogs.map(({ title }) => title), ...powerTypeTitles, ...generalTitles]),
+  ];
 };
 
 /** Returns the driver's earlier parts, those used in `category` first. */

@@ -31,10 +31,10 @@ const GearItemScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const item = useRecord('gearItems', route.params.gearId);
   // One of edit, reminder and delete, or null.
-  const [overlay, setOverlay] = useState(null);
+  const [sheetType, setSheetType] = useState(null);
   if (!item) return <MissingRecordScreen table="gearItems" noun="item" />;
 
-  const closeOverlay = () => setOverlay(null);
+  const closeSheet = () => setSheetType(null);
 
   const handleDelete = () => {
     navigation.goBack();
@@ -46,12 +46,12 @@ const GearItemScreen = ({ navigation, route }) => {
       icon: faTrashCan,
       title: 'Delete item',
       isDestructive: true,
-      onPress: () => setOverlay('delete'),
+      onPress: () => setSheetType('delete'),
     },
   ];
   const actions = (
     <>
-      <IconButton icon={faPen} label="Edit item" onPress={() => setOverlay('edit')} />
+      <IconButton icon={faPen} label="Edit item" onPress={() => setSheetType('edit')} />
       <MenuButton title={item.name} items={menuItems} />
     </>
   );
@@ -78,22 +78,22 @@ const GearItemScreen = ({ navigation, route }) => {
             title="Add a reminder"
             subtitle="To charge, check or restock it"
             hasChevron
-            onPress={() => setOverlay('reminder')}
+            onPress={() => setSheetType('reminder')}
           />
         </RowGroup>
         <ReminderRows gearId={item.id} />
         <NotesCard notes={item.notes} />
         <GearLabelCard item={item} />
       </ScreenScrollView>
-      {overlay === 'edit' && <GearFormSheet item={item} onClose={closeOverlay} />}
-      {overlay === 'reminder' && <ReminderFormSheet gearId={item.id} onClose={closeOverlay} />}
-      {overlay === 'delete' && (
+      {sheetType === 'edit' && <GearFormSheet item={item} onClose={closeSheet} />}
+      {sheetType === 'reminder' && <ReminderFormSheet gearId={item.id} onClose={closeSheet} />}
+      {sheetType === 'delete' && (
         <ConfirmDialog
           title={`Delete ${item.name}?`}
           message="Its photo and reminders are deleted too, and its label will no longer open it."
           confirmLabel="Delete"
           onConfirm={handleDelete}
-          onClose={closeOverlay}
+          onClose={closeSheet}
         />
       )}
     </Screen>

@@ -40,17 +40,17 @@ const SetupScreen = ({ navigation, route }) => {
   const carSetups = useCarSetups(setup?.carId);
   const [section, setSection] = useState('values');
   // One of edit, duplicate, compare and delete, or null.
-  const [overlay, setOverlay] = useState(null);
+  const [sheetType, setSheetType] = useState(null);
   if (!setup || !car) return <MissingRecordScreen table="setups" noun="setup" />;
 
   const otherSetups = carSetups.filter(({ id }) => id !== setup.id);
-  const closeOverlay = () => setOverlay(null);
-  const openForm = () => setOverlay('edit');
+  const closeSheet = () => setSheetType(null);
+  const openForm = () => setSheetType('edit');
   const openComparison = (secondSetupId) =>
     navigation.navigate('CompareSetups', { firstSetupId: setup.id, secondSetupId });
 
   const handleCompare = () =>
-    otherSetups.length === 1 ? openComparison(otherSetups[0].id) : setOverlay('compare');
+    otherSetups.length === 1 ? openComparison(otherSetups[0].id) : setSheetType('compare');
 
   const handleDelete = () => {
     navigation.goBack();
@@ -61,7 +61,7 @@ const SetupScreen = ({ navigation, route }) => {
     icon: faTrashCan,
     title: 'Delete setup',
     isDestructive: true,
-    onPress: () => setOverlay('delete'),
+    onPress: () => setSheetType('delete'),
   };
   const header = (
     <Header
@@ -90,7 +90,7 @@ const SetupScreen = ({ navigation, route }) => {
         icon={faClone}
         variant="outline"
         style={styles.footerButton}
-        onPress={() => setOverlay('duplicate')}
+        onPress={() => setSheetType('duplicate')}
       />
       {otherSetups.length > 0 && (
         <Button
@@ -119,30 +119,30 @@ const SetupScreen = ({ navigation, route }) => {
           </>
         )}
       </ScreenScrollView>
-      {overlay === 'edit' && <SetupFormSheet car={car} setup={setup} onClose={closeOverlay} />}
-      {overlay === 'duplicate' && (
+      {sheetType === 'edit' && <SetupFormSheet car={car} setup={setup} onClose={closeSheet} />}
+      {sheetType === 'duplicate' && (
         <SetupFormSheet
           car={car}
           newRecordValues={buildSetupCopy(setup, carSetups)}
           onSaved={(setupId) => navigation.setParams({ setupId })}
-          onClose={closeOverlay}
+          onClose={closeSheet}
         />
       )}
-      {overlay === 'compare' && (
+      {sheetType === 'compare' && (
         <SetupPickerSheet
           title="Compare with"
           setups={otherSetups}
           onChange={openComparison}
-          onClose={closeOverlay}
+          onClose={closeSheet}
         />
       )}
-      {overlay === 'delete' && (
+      {sheetType === 'delete' && (
         <ConfirmDialog
           title={`Delete ${setup.name}?`}
           message="Sessions that used this setup keep their laps and their own copy of its values."
           confirmLabel="Delete"
           onConfirm={handleDelete}
-          onClose={closeOverlay}
+          onClose={closeSheet}
         />
       )}
     </Screen>
