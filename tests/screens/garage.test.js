@@ -80,7 +80,7 @@ describe('the car screen', () => {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
-  test('says what goes with the car before deleting it', async () => {
+  test('lists the records that deleting the car also deletes', async () => {
     await openCar({
       maintenanceLogs: [buildLog(), buildLog()],
       setups: [buildRecord('setups', { carId: CAR.id })],
@@ -165,7 +165,7 @@ describe('the log form', () => {
     ]);
   });
 
-  test('says how many minutes that day’s sessions already added', async () => {
+  test('shows how many minutes that day’s sessions already added', async () => {
     const localTimes = ['2026-05-19T23:50', '2026-05-20T00:10', '2026-05-20T11:00'];
 
     await openLogForm({ timingSessions: localTimes.map(buildSession) });
@@ -211,7 +211,7 @@ describe('the log form', () => {
     ]);
   });
 
-  test('says when its entry is deleted on another device', async () => {
+  test('shows an alert when its entry is deleted on another device', async () => {
     const log = buildLog();
     const { account } = await openCar({ maintenanceLogs: [log] });
     await pressButton(/^Shock rebuild/);

@@ -165,7 +165,7 @@ describe('item', () => {
     expect(await account.pullRecords('gearItems')).toEqual([]);
   });
 
-  test('says so when the item is deleted on another device', async () => {
+  test('shows the deleted state when the item is deleted on another device', async () => {
     const { account } = await openItem(BATTERY);
 
     await account.deleteRecord('gearItems', BATTERY);

@@ -118,12 +118,22 @@ describe('permission', () => {
     return app;
   };
 
-  test('is requested at the first reminder, not before', async () => {
-    const { services } = await renderSignedInApp({ cars: [CAR] });
+  const fillReminderForm = async () => {
+    const app = await renderSignedInApp({ cars: [CAR] });
     await pressButton('Reminders');
     await pressButton('Add your first reminder');
     await fillField('Title', 'Renew license');
+    return app;
+  };
+
+  test('is not requested before the first reminder is saved', async () => {
+    const { services } = await fillReminderForm();
+
     expect(services.notifications.permissionStatus).toBe('undetermined');
+  });
+
+  test('is requested when the first reminder is saved', async () => {
+    const { services } = await fillReminderForm();
 
     await pressButton('Save');
 
@@ -131,9 +141,14 @@ describe('permission', () => {
   });
 
   test('is not needed for due items to show in the garage', async () => {
-    const { services } = await renderWithDeniedPermission();
+    await renderWithDeniedPermission();
 
     expect(screen.getByText('Buggy 8 · Due now')).toBeOnTheScreen();
+  });
+
+  test('is needed for a notification', async () => {
+    const { services } = await renderWithDeniedPermission();
+
     expect(services.notifications.presentedNotifications).toEqual([]);
   });
 

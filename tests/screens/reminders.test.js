@@ -51,15 +51,29 @@ test('a date reminder fires while the garage is open', async () => {
   expect(screen.getByText('1 due')).toBeOnTheScreen();
 });
 
-test('Done offers to log the job, and saving the log resolves the reminder', async () => {
-  const { account } = await renderGarage(FIRED_FIELDS);
-  await pressButton('Done: Change diff oil');
-  await pressButton(/^Log the job/);
+describe('Log the job', () => {
+  const openJobForm = async () => {
+    const app = await renderGarage(FIRED_FIELDS);
+    await pressButton('Done: Change diff oil');
+    await pressButton(/^Log the job/);
+    return app;
+  };
 
-  await pressButton('Save');
+  test('saves a log with the title of the reminder', async () => {
+    const { account } = await openJobForm();
 
-  expect((await account.pullRecords('maintenanceLogs'))[1].title).toBe('Change diff oil');
-  expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: 'done' }]);
+    await pressButton('Save');
+
+    expect((await account.pullRecords('maintenanceLogs'))[1].title).toBe('Change diff oil');
+  });
+
+  test('marks the reminder done', async () => {
+    const { account } = await openJobForm();
+
+    await pressButton('Save');
+
+    expect(await account.pullRecords('reminders')).toMatchObject([{ resolution: 'done' }]);
+  });
 });
 
 describe('a new log with the title of an open reminder', () => {

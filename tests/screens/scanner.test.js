@@ -88,7 +88,7 @@ test('scans again after a misread', async () => {
   expect(screen.getByRole('heading', { name: 'Glow igniter' })).toBeOnTheScreen();
 });
 
-test('ignores a cancelled code that is still in view', async () => {
+test('ignores a canceled code that is still in view', async () => {
   const { scanFrames } = await openScanner();
   await scanFrames(UNKNOWN_CODE);
   await pressButton('Cancel');
@@ -98,7 +98,7 @@ test('ignores a cancelled code that is still in view', async () => {
   expect(screen.queryByText('New item')).toBeNull();
 });
 
-test('scans a cancelled code again after two seconds', async () => {
+test('scans a canceled code again after two seconds', async () => {
   const { scanFrames } = await openScanner();
   await scanFrames(UNKNOWN_CODE);
   await pressButton('Cancel');

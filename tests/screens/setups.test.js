@@ -177,7 +177,7 @@ describe('comparison', () => {
     expect(screen.getByLabelText('Rear camber differs: −2.0° versus −2.5°')).toBeOnTheScreen();
   });
 
-  test('says so when a compared setup is deleted on another device', async () => {
+  test('shows the deleted state when a compared setup is deleted on another device', async () => {
     const { account, setups } = await openComparison();
 
     await account.deleteRecord('setups', setups[0]);

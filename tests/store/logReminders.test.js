@@ -230,8 +230,9 @@ describe('completing a repeating reminder', () => {
   });
 
   test('on two devices leaves one reminder', async () => {
-    const { server, account, device, addReminder, getReminder } = await createGarage();
+    const { server, account, device, addLog, addReminder, getReminder } = await createGarage();
     addReminder(RUN_TIME_TRIGGER);
+    addLog({ runMinutes: 135 });
     await device.syncNow();
     const devices = [device, await createSignedInDevice(server, account)];
     const reminder = getReminder();
@@ -239,6 +240,6 @@ describe('completing a repeating reminder', () => {
     devices.forEach(({ dispatch }) => dispatch(completeReminder(reminder)));
     await Promise.all(devices.map(({ syncNow }) => syncNow()));
 
-    expect(await account.pullRecords('reminders')).toHaveLength(1);
+    expect(await account.pullRecords('reminders')).toMatchObject([{ dueRunMinutes: 255 }]);
   });
 });

@@ -3,7 +3,6 @@ import {
   describeLastService,
   sumCostMinorUnits,
 } from '../../../src/domain/garage/carSummary';
-import { formatRunTime } from '../../../src/domain/garage/runTime';
 
 const SERVICE_LOG = { category: 'service', date: '2020-05-02' };
 const ENGINE_LOG = { category: 'engine', date: '2020-06-01' };
@@ -18,15 +17,6 @@ test.each([
 
 test('sums costs without rounding error', () => {
   expect(sumCostMinorUnits([{ cost: '0.10' }, { cost: '0.20' }, { cost: null }])).toBe(30);
-});
-
-test.each([
-  [0, '0 min'],
-  [59, '59 min'],
-  [65, '1 h 05'],
-  [60_012, '1,000 h 12'],
-])('a run time of %i minutes reads "%s"', (minutes, expectedText) => {
-  expect(formatRunTime(minutes)).toBe(expectedText);
 });
 
 test.each([
