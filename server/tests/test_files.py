@@ -11,6 +11,8 @@ from tests.support.responses import get_error
 PDF = b"%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n"
 JPEG = build_image("JPEG")
 PNG = build_image("PNG")
+# The signature and the IHDR chunk, then the IEND chunk.
+PNG_WITHOUT_PIXELS = PNG[:33] + PNG[-12:]
 
 
 def download_file(user, path):
@@ -60,6 +62,7 @@ def test_file_id_of_another_user_is_refused(user, other_user):
         pytest.param(build_image("GIF"), "unsupported_file_type", id="gif"),
         pytest.param(JPEG[:-200], "corrupt_file", id="truncated-jpeg"),
         pytest.param(PNG[:-30], "corrupt_file", id="truncated-png"),
+        pytest.param(PNG_WITHOUT_PIXELS, "corrupt_file", id="png-without-pixels"),
         pytest.param(PDF[:-7], "corrupt_file", id="truncated-pdf"),
         pytest.param(PDF.ljust(20 * 1024 * 1024 + 1), "request_too_large", id="oversized"),
     ],

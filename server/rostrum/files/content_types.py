@@ -11,6 +11,8 @@ from rostrum.files.schemas import MimeType
 PDF_SIGNATURE = b"%PDF-"
 PDF_END_MARKER = b"%%EOF"
 PDF_TRAILER_BYTES = 4096
+# Pillow has no common base class for the errors of a damaged image.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, IndexError, Image.DecompressionBombError)
 
 
 def verify_pdf(content: BinaryIO) -> MimeType:
@@ -34,7 +36,7 @@ def verify_image(content: BinaryIO) -> MimeType:
     except UnidentifiedImageError as error:
         message = "file must be a PDF, JPEG or PNG"
         raise UnsupportedMediaError("unsupported_file_type", message) from error
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
+    except DECODING_ERRORS as error:
         raise InvalidInputError("corrupt_file", f"image cannot be decoded: {error}") from error
     return "image/jpeg"
 
