@@ -5,7 +5,6 @@ from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
-from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
 from rostrum.account.deletion_markers import write_deletion_marker
@@ -95,6 +94,6 @@ def purge_deleted_accounts(
         write_deletion_marker(file_directory, user_id)
         try:
             purge_account(session, user_id=user_id, mail_sender=mail_sender)
-        except SQLAlchemyError:
+        except Exception:
             session.rollback()
             logger.exception("purge of user %s failed", user_id)

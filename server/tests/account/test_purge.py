@@ -199,10 +199,13 @@ def test_interrupted_purge_is_completed_by_the_next_run(
     assert find_tables_containing(session, user.id) == []
 
 
-def test_failing_account_does_not_delay_the_next(session, user, other_user, run_purge, monkeypatch):
+@pytest.mark.parametrize("error", [SQLAlchemyError, ValueError])
+def test_failing_account_does_not_delay_the_next(
+    session, user, other_user, run_purge, monkeypatch, error
+):
     request_deletion(user)
     request_deletion(other_user)
-    monkeypatch.setattr(purge, "delete_attempts", Mock(side_effect=[SQLAlchemyError, None]))
+    monkeypatch.setattr(purge, "delete_attempts", Mock(side_effect=[error, None]))
 
     run_purge()
 
