@@ -13,7 +13,15 @@ def check_password_size(password: str) -> str:
     return password
 
 
+def check_literal_address(email: str) -> str:
+    """The `email` package decodes an RFC 2047 encoded word, and would mail another address."""
+    if "=?" in email:
+        raise ValueError("email must not contain =?")
+    return email
+
+
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+NewEmail = Annotated[Email, AfterValidator(check_literal_address)]
 NewPassword = Annotated[
     str, Field(min_length=8, max_length=MAX_PASSWORD_BYTES), AfterValidator(check_password_size)
 ]
@@ -21,7 +29,7 @@ Secret = Annotated[str, Field(max_length=2000)]
 
 
 class RegisterRequest(ApiSchema):
-    email: Email
+    email: NewEmail
     password: NewPassword
     display_name: Name
     currency: CurrencyCode = "USD"

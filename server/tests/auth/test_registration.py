@@ -27,6 +27,7 @@ def test_registered_email_is_refused_in_another_case(client, user):
     "fields",
     [
         {"email": "no-at-sign"},
+        {"email": "=?utf-8?q?sam?=@example.com"},
         {"password": "1234567"},
         {"password": "ü" * 37},
         {"displayName": " "},
