@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from rostrum.auth import service
 from rostrum.core.dependencies import open_session
 from tests.support.accounts import log_in
+from tests.support.files import upload_photo
 from tests.support.responses import get_error
 
 
@@ -37,17 +38,28 @@ def test_unexpected_error_has_an_error_body(client, user, monkeypatch, error, ex
     assert get_error(log_in(non_raising_client, user.email)) == expected_error
 
 
-@pytest.mark.parametrize("path", ["/health", "/clubs/{}/invite-code", "/clubs/{}/ledger"])
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/health",
+        "/account/export",
+        "/sync/pull",
+        "/{file_path}",
+        "/clubs/{club_id}/invite-code",
+        "/clubs/{club_id}/ledger",
+    ],
+)
 def test_reading_route_releases_its_connection_before_it_returns(client, club, monkeypatch, path):
+    file_path = upload_photo(club.admin)
     transaction_states = []
 
     def open_observed_session():
-        with Session(client.app.state.engine) as session:
+        with Session(client.app.state.engine, expire_on_commit=False) as session:
             yield session
             transaction_states.append(session.in_transaction())
 
     monkeypatch.setitem(client.app.dependency_overrides, open_session, open_observed_session)
 
-    club.admin.send_request("GET", path.format(club.id))
+    club.admin.send_request("GET", path.format(club_id=club.id, file_path=file_path))
 
     assert transaction_states == [False]

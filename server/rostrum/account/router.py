@@ -56,6 +56,7 @@ def download_export(
     chunks = export_account(
         session, user_id=identity.user_id, file_directory=settings.file_directory
     )
+    session.commit()
     disposition = f'attachment; filename="rostrum-export-{get_current_time().date()}.zip"'
     return ZipResponse(chunks, headers={"Content-Disposition": disposition})
 

@@ -39,6 +39,7 @@ def download_file(
     file_id: UUID, identity: CurrentIdentity, session: DatabaseSession, settings: AppSettings
 ) -> FileResponse:
     stored_file = service.get_readable_file(session, file_id=file_id, user_id=identity.user_id)
+    session.commit()
     content_path = service.get_content_path(settings.file_directory, file_id)
     if not content_path.is_file():
         raise NotFoundError("file_not_found", f"content of file {file_id} is missing")
