@@ -1,11 +1,26 @@
-import { chooseOption, fillField, getButton, pickDate, pressButton } from './support/actions';
-import { test } from './support/clubFixtures';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  pickDate,
+  pressButton,
+  setOffline,
+} from './support/actions';
+import { test as clubTest } from './support/clubFixtures';
 import { expect } from './support/fixtures';
 
-const openSampleEvent = async (page) => {
-  await chooseOption(page, 'List');
-  await pressButton(page, /Club race/);
-};
+const test = clubTest.extend({
+  /** Adds an event to `club`. `openEvent(account)` returns a new phone that shows it. */
+  openEvent: async ({ club, openClub }, provide) => {
+    await club.insertRecord('clubEvents');
+    await provide(async (account) => {
+      const page = await openClub(account, 'Calendar');
+      await chooseOption(page, 'List');
+      await pressButton(page, /Club race/);
+      return page;
+    });
+  },
+});
 
 const startNewEvent = async (page) => {
   await pressButton(page, 'Add your first event');
@@ -34,10 +49,8 @@ test('refuses an event that ends before it starts', async ({ account, openClub }
   await expect(page.getByRole('alert')).toHaveText("It can't end before it starts.");
 });
 
-test('lets an admin edit an event', async ({ account, member, club, openClub }) => {
-  await club.insertRecord('clubEvents');
-  const page = await openClub(account, 'Calendar');
-  await openSampleEvent(page);
+test('lets an admin edit an event', async ({ account, member, openEvent }) => {
+  const page = await openEvent(account);
 
   await pressButton(page, 'Edit event');
   await fillField(page, 'Place', 'Hilltop Raceway');
@@ -48,17 +61,9 @@ test('lets an admin edit an event', async ({ account, member, club, openClub }) 
     .toMatchObject([{ place: 'Hilltop Raceway' }]);
 });
 
-test("shows a member's latest answer to the others", async ({
-  account,
-  member,
-  club,
-  openClub,
-}) => {
-  await club.insertRecord('clubEvents');
-  const adminPage = await openClub(account, 'Calendar');
-  const memberPage = await openClub(member, 'Calendar');
-  await openSampleEvent(adminPage);
-  await openSampleEvent(memberPage);
+test("shows a member's latest answer to the others", async ({ account, member, openEvent }) => {
+  const adminPage = await openEvent(account);
+  const memberPage = await openEvent(member);
   await chooseOption(memberPage, 'Not going');
   await adminPage.getByText('Not going · 1').waitFor();
 
@@ -68,6 +73,20 @@ test("shows a member's latest answer to the others", async ({
     'Going · 1',
     'No answer yet · 1',
   ]);
+});
+
+test("keeps the latest answer of a member's two phones", async ({ member, openEvent }) => {
+  const offlinePage = await openEvent(member);
+  const onlinePage = await openEvent(member);
+  await setOffline(offlinePage, true);
+  await chooseOption(offlinePage, 'Going');
+  await chooseOption(onlinePage, 'Going');
+  await expect.poll(() => member.pullRecords('rsvps')).toHaveLength(1);
+
+  await chooseOption(offlinePage, 'Not going');
+  await setOffline(offlinePage, false);
+
+  await expect.poll(() => member.pullRecords('rsvps')).toMatchObject([{ answer: 'no' }]);
 });
 
 test('does not count a removed member as going', async ({ account, member, club, openClub }) => {
@@ -82,17 +101,9 @@ test('does not count a removed member as going', async ({ account, member, club,
   await expect(page.getByText('1 going')).toBeHidden();
 });
 
-test('tells a member that the open event was deleted', async ({
-  account,
-  member,
-  club,
-  openClub,
-}) => {
-  await club.insertRecord('clubEvents');
-  const adminPage = await openClub(account, 'Calendar');
-  const memberPage = await openClub(member, 'Calendar');
-  await openSampleEvent(adminPage);
-  await openSampleEvent(memberPage);
+test('tells a member that the open event was deleted', async ({ account, member, openEvent }) => {
+  const adminPage = await openEvent(account);
+  const memberPage = await openEvent(member);
 
   await pressButton(adminPage, 'Delete event');
   await pressButton(adminPage, 'Delete');

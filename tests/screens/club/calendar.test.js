@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openClubSection, renderClubApp } from '../../support/clubApp';
-import { pressButton } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/renderApp';
 
 const buildEvent = (title, localTime) => {
   const instant = new Date(localTime).toISOString();
@@ -15,8 +15,9 @@ const openCalendar = async (options) => {
     buildEvent('Work day', '2026-05-16T09:00'),
     buildEvent('Summer Cup', '2026-06-13T09:00'),
   ];
-  await renderClubApp({ records: { clubEvents }, ...options });
+  const app = await renderClubApp({ records: { clubEvents }, ...options });
   await openClubSection('Calendar');
+  return app;
 };
 
 const listEventTitles = () =>
@@ -60,4 +61,16 @@ test("starts the week on the device's first weekday", async () => {
 
   const [firstWeekday] = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
   expect(firstWeekday).toHaveTextContent('Mon');
+});
+
+test('changes an answer after the clock of an offline phone was set back', async () => {
+  const { services } = await openCalendar();
+  await pressButton(/Spring Cup/);
+  await act(async () => services.connectivity.setOnline(false));
+  await pressControl('radio', 'Going');
+  jest.setSystemTime(new Date('2026-05-03T12:00'));
+
+  await pressControl('radio', 'Not going');
+
+  expect(screen.getByRole('radio', { name: 'Not going' })).toBeChecked();
 });

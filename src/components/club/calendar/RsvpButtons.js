@@ -3,7 +3,7 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useDispatch } from 'react-redux';
 
 import { useServices } from '../../../contexts/ServicesContext';
-import { saveRecord } from '../../../store/records/recordThunks';
+import { replaceRsvp } from '../../../store/club/calendarThunks';
 import FieldRow from '../../forms/FieldRow';
 import Button from '../../ui/Button';
 
@@ -20,7 +20,7 @@ const RsvpButtons = ({ event, userId, rsvp }) => {
   const saveAnswer = (answer) => {
     haptics.playSelection();
     const fields = { clubId: event.clubId, clubEventId: event.id, userId, answer };
-    dispatch(saveRecord('rsvps', rsvp, fields));
+    dispatch(replaceRsvp(rsvp, fields));
   };
 
   return (
