@@ -1,5 +1,4 @@
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useState } from 'react';
 
 import ClubEventFormSheet from './ClubEventFormSheet';
@@ -14,11 +13,17 @@ import useCurrentTime from '../../../hooks/useCurrentTime';
 import useDeviceValue from '../../../hooks/useDeviceValue';
 import { useRecordsByField } from '../../../hooks/useRecords';
 import { formatLongDate, formatMonth, getToday, toDateString } from '../../../utils/dates';
-import GroupedList from '../../layout/GroupedList';
-import AddButton from '../../ui/AddButton';
 import ChipGroup from '../../ui/ChipGroup';
-import EmptyView from '../../ui/EmptyView';
 import Notice from '../../ui/Notice';
+import ClubRecordList from '../ClubRecordList';
+
+const EMPTY_STATE = {
+  icon: faCalendarDays,
+  title: 'Nothing on the calendar',
+  message:
+    "Admins add race days, practice nights and work days, and everyone says if they're going.",
+  addLabel: 'Add your first event',
+};
 
 const VIEWS = [
   { value: 'month', label: 'Month' },
@@ -46,9 +51,7 @@ const CalendarSection = ({ club, roster }) => {
   const [period, setPeriod] = useState(() => ({ date: getToday(), isSingleDay: false }));
   const [isAdding, setIsAdding] = useState(false);
   const hasEvents = events.length > 0;
-  const hasAddButton = roster.isAdmin && hasEvents;
   const periodSection = buildPeriodSection(events, period);
-  const openForm = () => setIsAdding(true);
 
   const header = hasEvents && (
     <>
@@ -56,30 +59,23 @@ const CalendarSection = ({ club, roster }) => {
       {view === 'month' && <MonthGrid events={events} period={period} onChange={setPeriod} />}
     </>
   );
-  const emptyView = hasEvents ? (
-    <Notice
-      tone="info"
-      icon={faCalendarDays}
-    >{`Nothing planned for ${periodSection.title}.`}</Notice>
-  ) : (
-    <EmptyView
-      icon={faCalendarDays}
-      title="Nothing on the calendar"
-      message="Admins add race days, practice nights and work days, and everyone says if they're going."
-      action={roster.isAdmin && { label: 'Add your first event', icon: faPlus, onPress: openForm }}
-    />
-  );
 
   return (
     <>
-      <GroupedList
+      <ClubRecordList
         header={header}
         sections={view === 'month' ? [periodSection] : buildTimelineSections(events, currentTimeMs)}
         renderRow={(event) => <ClubEventRow event={event} roster={roster} />}
-        emptyView={emptyView}
-        hasAddButton={hasAddButton}
+        hasRecords={hasEvents}
+        emptyState={EMPTY_STATE}
+        noMatchView={
+          <Notice tone="info" icon={faCalendarDays}>
+            {`Nothing planned for ${periodSection.title}.`}
+          </Notice>
+        }
+        addLabel="Add an event"
+        onAdd={roster.isAdmin && (() => setIsAdding(true))}
       />
-      {hasAddButton && <AddButton label="Add an event" onPress={openForm} />}
       {isAdding && (
         <ClubEventFormSheet
           clubId={club.id}

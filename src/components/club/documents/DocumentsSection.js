@@ -1,5 +1,4 @@
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { sort } from 'd3-array';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -13,17 +12,21 @@ import useAsyncAction from '../../../hooks/useAsyncAction';
 import { useRecordsByField } from '../../../hooks/useRecords';
 import { importFile } from '../../../store/localFiles';
 import { formatCount } from '../../../utils/text';
-import GroupedList from '../../layout/GroupedList';
-import AddButton from '../../ui/AddButton';
-import EmptyView from '../../ui/EmptyView';
 import Notice from '../../ui/Notice';
+import ClubRecordList from '../ClubRecordList';
+
+const EMPTY_STATE = {
+  icon: faFileLines,
+  title: 'No documents yet',
+  message: 'Admins share rules, results and track plans, as PDFs or images up to 20\u00A0MB.',
+  addLabel: 'Add your first document',
+};
 
 const DocumentsSection = ({ club, roster }) => {
   const dispatch = useDispatch();
   const { documentPicker } = useServices();
   const documents = useRecordsByField('clubDocuments', 'clubId', club.id);
   const [newDocumentValues, setNewDocumentValues] = useState(null);
-  const hasAddButton = roster.isAdmin && documents.length > 0;
 
   const { runAction: pickDocument, errorMessage } = useAsyncAction(async () => {
     const file = await documentPicker.pickDocument(Object.keys(DOCUMENT_TYPES));
@@ -41,7 +44,7 @@ const DocumentsSection = ({ club, roster }) => {
 
   return (
     <>
-      <GroupedList
+      <ClubRecordList
         header={errorMessage && <Notice tone="danger">{errorMessage}</Notice>}
         sections={[
           {
@@ -51,23 +54,11 @@ const DocumentsSection = ({ club, roster }) => {
           },
         ]}
         renderRow={(document) => <DocumentRow document={document} />}
-        emptyView={
-          <EmptyView
-            icon={faFileLines}
-            title="No documents yet"
-            message="Admins share rules, results and track plans, as PDFs or images up to 20&nbsp;MB."
-            action={
-              roster.isAdmin && {
-                label: 'Add your first document',
-                icon: faPlus,
-                onPress: pickDocument,
-              }
-            }
-          />
-        }
-        hasAddButton={hasAddButton}
+        hasRecords={documents.length > 0}
+        emptyState={EMPTY_STATE}
+        addLabel="Add a document"
+        onAdd={roster.isAdmin && pickDocument}
       />
-      {hasAddButton && <AddButton label="Add a document" onPress={pickDocument} />}
       {newDocumentValues && (
         <DocumentFormSheet
           newDocumentValues={newDocumentValues}

@@ -1,6 +1,5 @@
 import { faCoins } from '@fortawesome/free-solid-svg-icons/faCoins';
 import { faFilter } from '@fortawesome/free-solid-svg-icons/faFilter';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
@@ -11,9 +10,15 @@ import LedgerRow from './LedgerRow';
 import { buildLedgerRows, filterLedgerRows } from '../../../domain/club/ledger';
 import { groupByMonth } from '../../../domain/monthSections';
 import { useRecordsByField } from '../../../hooks/useRecords';
-import GroupedList from '../../layout/GroupedList';
-import AddButton from '../../ui/AddButton';
 import EmptyView from '../../ui/EmptyView';
+import ClubRecordList from '../ClubRecordList';
+
+const EMPTY_STATE = {
+  icon: faCoins,
+  title: 'No entries yet',
+  message: "Record the club's income and expenses. Only admins and treasurers see them.",
+  addLabel: 'Add your first entry',
+};
 
 const NO_FILTER = { year: null, category: null };
 
@@ -22,12 +27,11 @@ const getLedgerRows = weakMapMemoize(buildLedgerRows);
 const FinancesSection = ({ club, roster }) => {
   const rows = getLedgerRows(useRecordsByField('ledgerEntries', 'clubId', club.id));
   const [filter, setFilter] = useState(NO_FILTER);
-  // `{entry}` while the form is open. A new entry is undefined.
+  // `{entry}` while the form is open. `entry` is undefined for a new one.
   const [form, setForm] = useState(null);
   const hasEntries = rows.length > 0;
   const filteredRows = filterLedgerRows(rows, filter);
   const clearFilter = () => setFilter(NO_FILTER);
-  const openNewForm = () => setForm({});
 
   const header = hasEntries && (
     <>
@@ -41,25 +45,10 @@ const FinancesSection = ({ club, roster }) => {
       <LedgerFilters rows={rows} filter={filter} onChange={setFilter} />
     </>
   );
-  const emptyView = hasEntries ? (
-    <EmptyView
-      icon={faFilter}
-      title="Nothing matches"
-      message="No entry has this year and category."
-      action={{ label: 'Clear filter', variant: 'outline', onPress: clearFilter }}
-    />
-  ) : (
-    <EmptyView
-      icon={faCoins}
-      title="No entries yet"
-      message="Record the club's income and expenses. Only admins and treasurers see them."
-      action={{ label: 'Add your first entry', icon: faPlus, onPress: openNewForm }}
-    />
-  );
 
   return (
     <>
-      <GroupedList
+      <ClubRecordList
         header={header}
         sections={groupByMonth([...filteredRows].reverse())}
         renderRow={(row) => (
@@ -69,10 +58,19 @@ const FinancesSection = ({ club, roster }) => {
             onPress={() => setForm({ entry: row.entry })}
           />
         )}
-        emptyView={emptyView}
-        hasAddButton={hasEntries}
+        hasRecords={hasEntries}
+        emptyState={EMPTY_STATE}
+        noMatchView={
+          <EmptyView
+            icon={faFilter}
+            title="Nothing matches"
+            message="No entry has this year and category."
+            action={{ label: 'Clear filter', variant: 'outline', onPress: clearFilter }}
+          />
+        }
+        addLabel="Add an entry"
+        onAdd={() => setForm({})}
       />
-      {hasEntries && <AddButton label="Add an entry" onPress={openNewForm} />}
       {form && (
         <LedgerEntryFormSheet
           club={club}

@@ -1,5 +1,4 @@
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useState } from 'react';
 
 import TaskFormSheet from './TaskFormSheet';
@@ -10,10 +9,16 @@ import { groupTasks } from '../../../domain/club/tasks';
 import useCurrentTime from '../../../hooks/useCurrentTime';
 import { useRecordsByField } from '../../../hooks/useRecords';
 import { toDateString } from '../../../utils/dates';
-import GroupedList from '../../layout/GroupedList';
-import AddButton from '../../ui/AddButton';
 import ChipGroup from '../../ui/ChipGroup';
 import EmptyView from '../../ui/EmptyView';
+import ClubRecordList from '../ClubRecordList';
+
+const EMPTY_STATE = {
+  icon: faListCheck,
+  title: 'No tasks yet',
+  message: 'Admins hand out the jobs that keep the club running, and members tick theirs off.',
+  addLabel: 'Add your first task',
+};
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -37,32 +42,14 @@ const TasksSection = ({ club, roster }) => {
   const [openTask, setOpenTask] = useState(null);
   const [isAdding, setIsAdding] = useState(false);
   const hasTasks = tasks.length > 0;
-  const hasAddButton = roster.isAdmin && hasTasks;
   const filteredTasks = tasks.filter(
     (task) => filter === 'all' || task.assigneeId === roster.userId,
   );
   const clearFilter = () => setFilter('all');
-  const openForm = () => setIsAdding(true);
-
-  const emptyView = hasTasks ? (
-    <EmptyView
-      icon={faListCheck}
-      title="Nothing for you"
-      message="No task is assigned to you right now."
-      action={{ label: 'Show all tasks', variant: 'outline', onPress: clearFilter }}
-    />
-  ) : (
-    <EmptyView
-      icon={faListCheck}
-      title="No tasks yet"
-      message="Admins hand out the jobs that keep the club running, and members tick theirs off."
-      action={roster.isAdmin && { label: 'Add your first task', icon: faPlus, onPress: openForm }}
-    />
-  );
 
   return (
     <>
-      <GroupedList
+      <ClubRecordList
         header={
           hasTasks && (
             <ChipGroup label="Assignee" options={FILTERS} value={filter} onChange={setFilter} />
@@ -72,10 +59,19 @@ const TasksSection = ({ club, roster }) => {
         renderRow={(task) => (
           <TaskRow task={task} roster={roster} today={today} onPress={() => setOpenTask(task)} />
         )}
-        emptyView={emptyView}
-        hasAddButton={hasAddButton}
+        hasRecords={hasTasks}
+        emptyState={EMPTY_STATE}
+        noMatchView={
+          <EmptyView
+            icon={faListCheck}
+            title="Nothing for you"
+            message="No task is assigned to you right now."
+            action={{ label: 'Show all tasks', variant: 'outline', onPress: clearFilter }}
+          />
+        }
+        addLabel="Add a task"
+        onAdd={roster.isAdmin && (() => setIsAdding(true))}
       />
-      {hasAddButton && <AddButton label="Add a task" onPress={openForm} />}
       {isAdding && (
         <TaskFormSheet
           clubId={club.id}
