@@ -165,33 +165,27 @@ test('a read message stays read after a restart', async ({ member, club, openClu
   await expect(page.getByRole('tab', { name: 'Chat, 1 unread' })).toBeVisible();
 });
 
-test('shows an author who was removed as Former member', async ({
-  account,
-  member,
-  club,
-  openClub,
-}) => {
-  await club.insertRecord('messages', { text: 'On my way.' }, member);
-  const page = await openClub(account, 'Chat');
+test.describe("a message's author is shown as Former member", () => {
+  test.beforeEach(({ member, club }) =>
+    club.insertRecord('messages', { text: 'On my way.' }, member),
+  );
 
-  await club.removeMember(member);
+  test('after their removal', async ({ account, member, club, openClub }) => {
+    const page = await openClub(account, 'Chat');
 
-  await expect(getButton(page, /Former member On my way\./)).toBeVisible();
-});
+    await club.removeMember(member);
 
-test('shows an author who deleted their account as Former member', async ({
-  account,
-  member,
-  club,
-  openClub,
-}) => {
-  await club.insertRecord('messages', { text: 'On my way.' }, member);
-  const page = await openClub(account, 'Chat');
+    await expect(getButton(page, /Former member On my way\./)).toBeVisible();
+  });
 
-  const data = { password: member.password };
-  await member.api.sendRequest({ method: 'post', url: '/account/deletion', data });
+  test('after they delete their account', async ({ account, member, openClub }) => {
+    const page = await openClub(account, 'Chat');
 
-  await expect(getButton(page, /Former member On my way\./)).toBeVisible();
+    const data = { password: member.password };
+    await member.api.sendRequest({ method: 'post', url: '/account/deletion', data });
+
+    await expect(getButton(page, /Former member On my way\./)).toBeVisible();
+  });
 });
 
 test("an admin deletes a member's message", async ({ account, member, club, openClub }) => {

@@ -127,19 +127,24 @@ test('exports a CSV with accents, numeric amounts and no formulas', async ({
   ]);
 });
 
-test("a removed treasurer's entry stays in the balance", async ({
-  account,
-  member,
-  club,
-  openClub,
-}) => {
-  await club.setRole(member, 'treasurer');
-  await club.insertRecord('ledgerEntries', { amount: '10.00', note: 'Raffle' }, member);
-  await club.removeMember(member);
+test.describe("a removed treasurer's entry", () => {
+  test.beforeEach(async ({ member, club }) => {
+    await club.setRole(member, 'treasurer');
+    await club.insertRecord('ledgerEntries', { amount: '10.00', note: 'Raffle' }, member);
+    await club.removeMember(member);
+  });
 
-  const page = await openClub(account, 'Finances');
+  test('stays in the balance', async ({ account, openClub }) => {
+    const page = await openClub(account, 'Finances');
 
-  await expect(getBalance(page, '$333.50')).toBeVisible();
-  await pressButton(page, /Raffle/);
-  await expect(page.getByText('Recorded by Former member')).toBeVisible();
+    await expect(getBalance(page, '$333.50')).toBeVisible();
+  });
+
+  test('is shown as recorded by a former member', async ({ account, openClub }) => {
+    const page = await openClub(account, 'Finances');
+
+    await pressButton(page, /Raffle/);
+
+    await expect(page.getByText('Recorded by Former member')).toBeVisible();
+  });
 });

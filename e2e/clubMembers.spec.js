@@ -25,6 +25,8 @@ const chooseMenuItem = async (page, name) => {
   await pressButton(page, name);
 };
 
+const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
 const countStoredFiles = (page, { user }) =>
   page.evaluate(
     async (userId) => (await window.services.fileStore.listNames(userId)).length,
@@ -161,42 +163,44 @@ test('says that a role change needs a connection', async ({ account, openClub })
   await expect(page.getByRole('alert')).toContainText('Check your connection');
 });
 
-test("removal deletes the club's records and files from the member's phone", async ({
-  account,
-  member,
-  club,
-  openClub,
-}) => {
-  await club.insertRecord('messages', { text: 'The gate code is 4711.' });
-  const adminPage = await openClub(account, 'Docs');
-  await uploadDocument(adminPage, PDF_FILE);
-  const memberPage = await openClub(member, 'Docs');
-  await pressButton(memberPage, /Club rules/);
-  await expect.poll(() => countStoredFiles(memberPage, member)).toBe(1);
-  await pressButton(memberPage, 'Back');
-  const readStorage = () => memberPage.evaluate(() => JSON.stringify(localStorage));
-  expect(await readStorage()).toContain('gate code');
+test.describe('removing a member', () => {
+  test('ends their access to the club', async ({ account, member, openClub }) => {
+    const page = await openClub(account, 'Members');
 
-  await openTab(adminPage, 'Members');
-  await pressButton(adminPage, /Robin Lee/);
-  await pressButton(adminPage, 'Remove from club');
-  await pressButton(adminPage, 'Remove');
+    await pressButton(page, /Robin Lee/);
+    await pressButton(page, 'Remove from club');
+    await pressButton(page, 'Remove');
 
-  await expect(getButton(memberPage, 'Join with a code')).toBeVisible();
-  await expect.poll(() => countStoredFiles(memberPage, member)).toBe(0);
-  await expect.poll(readStorage).not.toMatch(/Valley RC Club|Club rules|gate code/);
-});
+    await expect.poll(() => member.pullRecords('clubs')).toEqual([]);
+  });
 
-test('shows the admin the new code after a removal', async ({
-  account,
-  member,
-  club,
-  openClub,
-}) => {
-  const page = await openClub(account, 'Members');
-  await page.getByText(await club.getInviteCode()).waitFor();
+  test("deletes the club's records from their phone", async ({ member, club, openClub }) => {
+    await club.insertRecord('messages', { text: 'The gate code is 4711.' });
+    const page = await openClub(member, 'Members');
+    await expect.poll(() => readStorage(page)).toContain('gate code');
 
-  await club.removeMember(member);
+    await club.removeMember(member);
 
-  await expect(page.getByText(await club.getInviteCode())).toBeVisible();
+    await expect.poll(() => readStorage(page)).not.toMatch(/Valley RC Club|gate code/);
+  });
+
+  test("deletes the club's files from their phone", async ({ account, member, club, openClub }) => {
+    await uploadDocument(await openClub(account, 'Docs'), PDF_FILE);
+    const page = await openClub(member, 'Docs');
+    await pressButton(page, /Club rules/);
+    await expect.poll(() => countStoredFiles(page, member)).toBe(1);
+
+    await club.removeMember(member);
+
+    await expect.poll(() => countStoredFiles(page, member)).toBe(0);
+  });
+
+  test('shows the admin the new invite code', async ({ account, member, club, openClub }) => {
+    const page = await openClub(account, 'Members');
+    await page.getByText(await club.getInviteCode()).waitFor();
+
+    await club.removeMember(member);
+
+    await expect(page.getByText(await club.getInviteCode())).toBeVisible();
+  });
 });
