@@ -16,7 +16,7 @@ PNG_WITHOUT_PIXELS = PNG[:33] + PNG[-12:]
 
 
 def download_file(user, path):
-    return user.client.get(f"/{path}", headers=user.auth_headers)
+    return user.send_request("GET", f"/{path}")
 
 
 @pytest.mark.parametrize(
@@ -33,7 +33,7 @@ def test_upload_is_served_with_its_detected_type(user, content, expected_type):
 
 
 def test_file_of_another_user_is_not_found(user, other_user):
-    path = other_user.upload_file().json()["path"]
+    path = upload_photo(other_user)
 
     assert download_file(user, path).status_code == 404
 

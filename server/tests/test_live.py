@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from rostrum.auth.tokens import TOKEN_LIFETIMES
+from tests.support.accounts import log_out
 from tests.support.api_user import log_in_second_device, register_user
 from tests.support.live import LIVE_URL, open_live_socket
 
@@ -14,18 +15,18 @@ def test_push_notifies_another_device(user):
         assert socket.receive_json() == {"type": "change"}
 
 
-def test_logout_closes_the_socket(client, user):
+def test_logout_closes_the_socket(user):
     with open_live_socket(user) as socket:
-        client.post("/auth/logout", json={"refreshToken": user.refresh_token})
+        log_out(user)
 
         assert socket.receive()["type"] == "websocket.close"
 
 
-def test_push_does_not_notify_another_user(client, user, other_user):
+def test_push_does_not_notify_another_user(user, other_user):
     with open_live_socket(user) as socket:
         other_user.insert_record("cars")
         # Events arrive in order, so a change event would precede the close frame.
-        client.post("/auth/logout", json={"refreshToken": user.refresh_token})
+        log_out(user)
 
         assert "text" not in socket.receive()
 

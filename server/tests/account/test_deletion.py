@@ -4,7 +4,7 @@ import pytest
 
 from rostrum.auth.tokens import TOKEN_LIFETIMES
 from rostrum.models.accounts import User
-from tests.support.accounts import log_in, request_deletion
+from tests.support.accounts import log_in, refresh_tokens, request_deletion
 from tests.support.api_user import log_in_second_device
 from tests.support.clubs import create_club, join_club, leave_club
 from tests.support.concurrency import run_concurrently
@@ -44,7 +44,7 @@ def test_expired_token_of_another_device_reports_the_deletion(user, monkeypatch)
 def test_refresh_reports_the_deletion(client, user):
     request_deletion(user)
 
-    response = client.post("/auth/refresh", json={"refreshToken": user.refresh_token})
+    response = refresh_tokens(client, user.refresh_token)
 
     assert get_error(response) == (401, "account_deleted")
 

@@ -1,11 +1,8 @@
 from datetime import timedelta
 
 from rostrum.auth.tokens import TOKEN_LIFETIMES
+from tests.support.accounts import log_out, refresh_tokens
 from tests.support.api_user import log_in_second_device, register_user
-
-
-def refresh_tokens(client, refresh_token):
-    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
 
 
 def test_request_without_a_token_is_refused_before_its_body_is_parsed(client):
@@ -41,7 +38,7 @@ def test_reuse_of_an_older_refresh_token_revokes_the_session(client, user):
 
 
 def test_logout_invalidates_the_access_token(client, user):
-    client.post("/auth/logout", json={"refreshToken": user.refresh_token})
+    log_out(user)
 
     assert client.get("/sync/pull", headers=user.auth_headers).json()["code"] == "session_revoked"
 
@@ -49,6 +46,6 @@ def test_logout_invalidates_the_access_token(client, user):
 def test_logout_keeps_other_devices_signed_in(client, user):
     second_device = log_in_second_device(user)
 
-    client.post("/auth/logout", json={"refreshToken": user.refresh_token})
+    log_out(user)
 
     assert client.get("/sync/pull", headers=second_device.auth_headers).status_code == 200

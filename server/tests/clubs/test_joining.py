@@ -53,11 +53,12 @@ def test_invite_code_of_another_club_is_not_issued_again(club, user, monkeypatch
     assert create_club(user).get_invite_code() == "AAAA3333"
 
 
-def test_pull_holds_neither_the_invite_code_nor_another_email(club, member):
-    page_text = str(member.pull_page())
+def test_pull_omits_the_invite_code(club, member):
+    assert club.get_invite_code() not in str(member.pull_page())
 
-    assert club.get_invite_code() not in page_text
-    assert club.admin.email not in page_text
+
+def test_pull_omits_the_email_of_another_member(club, member):
+    assert club.admin.email not in str(member.pull_page())
 
 
 def test_join_ignores_case_and_spaces(club, user):

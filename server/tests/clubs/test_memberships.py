@@ -3,6 +3,7 @@ import pytest
 from tests.support.clubs import join_club, leave_club
 from tests.support.concurrency import run_concurrently
 from tests.support.database import find_tables_containing
+from tests.support.files import upload_photo
 from tests.support.live import open_live_socket
 from tests.support.responses import get_error
 
@@ -146,7 +147,7 @@ def test_only_member_deletes_the_club_by_leaving(session, club):
     event = club.insert_record("clubEvents")
     club.insert_record("rsvps", clubEventId=event["id"])
     club.insert_record("ledgerEntries")
-    club.insert_record("clubDocuments", path=club.admin.upload_file(clubId=club.id).json()["path"])
+    club.insert_record("clubDocuments", path=upload_photo(club.admin, clubId=club.id))
 
     leave_club(club.admin, club)
 

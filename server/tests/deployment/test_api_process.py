@@ -69,7 +69,9 @@ async def test_change_reaches_a_second_device_over_tls(tls_client, tls_context):
         assert second_device.pull_records("cars")[0]["name"] == "Truggy"
 
 
-async def test_log_holds_no_tokens_passwords_or_codes(tls_client, tls_context, smtp_server, log_path):
+async def test_log_holds_no_tokens_passwords_or_codes(
+    tls_client, tls_context, smtp_server, log_path
+):
     user = register_user(tls_client)
     log_in(tls_client, user.email, "a mistyped password")
     log_in(tls_client, "no-at-sign", PASSWORD)

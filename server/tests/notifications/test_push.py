@@ -9,6 +9,7 @@ from rostrum.models.notifications import OutboxEntry
 from rostrum.notifications import outbox
 from rostrum.notifications.gorush import GorushPushSender
 from rostrum.worker import build_push_sender
+from tests.support.accounts import log_out
 from tests.support.api_user import log_in_second_device
 from tests.support.clubs import leave_club
 from tests.support.devices import register_device
@@ -136,8 +137,8 @@ def test_member_removed_before_the_delivery_gets_nothing(club, member, push_gate
 
 
 @pytest.mark.usefixtures("member_token")
-def test_token_ends_with_its_auth_session(client, club, member, push_gateway, run_outbox):
-    client.post("/auth/logout", json={"refreshToken": member.refresh_token})
+def test_token_ends_with_its_auth_session(club, member, push_gateway, run_outbox):
+    log_out(member)
     club.insert_record("messages")
 
     run_outbox()

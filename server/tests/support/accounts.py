@@ -9,6 +9,14 @@ def log_in(client, email, password=PASSWORD):
     return client.post("/auth/login", json={"email": email, "password": password})
 
 
+def log_out(user):
+    return user.client.post("/auth/logout", json={"refreshToken": user.refresh_token})
+
+
+def refresh_tokens(client, refresh_token):
+    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
+
+
 def request_password_reset(client, email):
     return client.post("/auth/password-reset", json={"email": email})
 
