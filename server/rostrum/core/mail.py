@@ -26,7 +26,7 @@ class Mail:
 
 class MailSender(Protocol):
     def send_mail(self, mail: Mail) -> None:
-        """Raises OSError, the base of smtplib's errors, when `mail` is not accepted."""
+        """Raises an error when `mail` cannot be built or is not accepted."""
 
 
 class SmtpMailSender:
@@ -40,7 +40,7 @@ class SmtpMailSender:
                 connection.starttls(context=ssl.create_default_context())
             if self._url.username:
                 connection.login(unquote(self._url.username), unquote(self._url.password or ""))
-            connection.send_message(self._build_message(mail))
+            connection.send_message(self._build_message(mail), to_addrs=[mail.recipient])
 
     def _open_connection(self) -> smtplib.SMTP:
         host = str(self._url.host).strip("[]")
@@ -66,6 +66,6 @@ class SmtpMailSender:
 def send_mail_or_log(mail_sender: MailSender, mail: Mail) -> None:
     try:
         mail_sender.send_mail(mail)
-    except OSError as error:
+    except Exception as error:
         # The text of an SMTP error can contain the recipient's address.
         logger.error("mail %r was not sent: %s", mail.subject, type(error).__name__)

@@ -1,4 +1,5 @@
 import ssl
+from dataclasses import replace
 
 import pytest
 
@@ -48,3 +49,19 @@ def test_refusal_is_logged_without_the_address(settings, smtp_server, caplog):
     send_mail_or_log(build_sender(settings, f"smtp://{smtp_server.address}"), MAIL)
 
     assert caplog.messages == ["mail 'Grüße' was not sent: SMTPRecipientsRefused"]
+
+
+def test_encoded_word_in_the_recipient_is_not_decoded(settings, smtp_server):
+    mail = replace(MAIL, recipient="=?utf-8?q?robin?=@example.com")
+
+    build_sender(settings, f"smtp://{smtp_server.address}").send_mail(mail)
+
+    assert [delivery.recipient for delivery in smtp_server.deliveries] == [mail.recipient]
+
+
+def test_mail_that_cannot_be_built_is_logged(settings, smtp_server, caplog):
+    mail = replace(MAIL, subject="Line\nbreak")
+
+    send_mail_or_log(build_sender(settings, f"smtp://{smtp_server.address}"), mail)
+
+    assert caplog.messages == [r"mail 'Line\nbreak' was not sent: ValueError"]
