@@ -121,7 +121,7 @@ class RecordBatch:
 
         reader_ids: set[UUID] = set()
         for scope_id in self._changed_scope_ids:
-            parameters = {"scope_id": scope_id, "version": self._versions[scope_id]}
+            parameters = {"scope_id": scope_id, "new_version": self._versions[scope_id]}
             self.session.execute(SET_VERSION_STATEMENT, parameters)
             reader_ids.update(get_reader_ids(self.session, scope_id=scope_id))
         publish_record_changes(self.session, user_ids=reader_ids)

@@ -1,4 +1,4 @@
-"""The statements of `RecordBatch`. Each is built once, which takes longer than executing it."""
+"""The statements of `RecordBatch`, cached because building one takes longer than running it."""
 
 from functools import cache
 
@@ -14,7 +14,11 @@ SCOPES = Model.metadata.tables["scopes"]
 TOMBSTONES = Model.metadata.tables["tombstones"]
 
 LOCK_SCOPES_QUERY = SCOPE_VERSIONS_QUERY.order_by(Scope.id).with_for_update()
-SET_VERSION_STATEMENT = update(SCOPES).where(SCOPES.c.id == bindparam("scope_id"))
+SET_VERSION_STATEMENT = (
+    update(SCOPES)
+    .where(SCOPES.c.id == bindparam("scope_id"))
+    .values(version=bindparam("new_version"))
+)
 
 
 @cache

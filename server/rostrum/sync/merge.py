@@ -9,8 +9,11 @@ from rostrum.sync.changes import Change, validate_fields
 from rostrum.sync.declarations import Row
 
 
-def build_inserted_row(change: Change, *, scope_id: str, now: datetime) -> Row:
-    """`now` is read under the scope's lock, so arrival times are in the order of versions."""
+def complete_inserted_row(change: Change, *, scope_id: str, now: datetime) -> Row:
+    """Set the server's columns in `change.values`, and return that row.
+
+    `now` is read under the scope's lock, so arrival times are in the order of versions.
+    """
     row = change.values
     row["scope_id"] = scope_id
     if row["updated_at"] > now:

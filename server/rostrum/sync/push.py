@@ -12,7 +12,7 @@ from rostrum.sync.batch import RecordBatch
 from rostrum.sync.changes import Change, parse_change
 from rostrum.sync.declarations import Row
 from rostrum.sync.idempotency import AppliedUpdates
-from rostrum.sync.merge import build_inserted_row, build_updated_row
+from rostrum.sync.merge import build_updated_row, complete_inserted_row
 from rostrum.sync.references import ReferenceResolver
 from rostrum.sync.schemas import ChangeResult, PendingChange, PushResponse
 from rostrum.sync.scopes import (
@@ -71,7 +71,7 @@ class ChangeProcessor:
 
     def _apply_insert(self, change: Change, scope_id: str, row: Row) -> Status:
         if not row:
-            new_row = build_inserted_row(change, scope_id=scope_id, now=self.batch.current_time)
+            new_row = complete_inserted_row(change, scope_id=scope_id, now=self.batch.current_time)
             self._references.resolve_row(change.table, new_row, row)
             write_pushed_row(self.batch, change.table, new_row)
         return "applied"

@@ -32,7 +32,8 @@ def quote_constant(text: str) -> ColumnElement[str]:
 def format_instant_column(column: Column[Any]) -> ColumnElement[str]:
     """Format with a cast, which takes half the time of `to_char`.
 
-    The cast omits trailing zeros, so a microsecond is added and then truncated.
+    Columns hold whole milliseconds. The cast omits trailing zeros, so a microsecond is added and
+    then truncated.
     """
     utc_time = func.timezone(literal_column("interval '0'"), column)
     text = cast(utc_time + literal_column("interval '1 microsecond'"), String(INSTANT_LENGTH))

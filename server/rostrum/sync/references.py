@@ -55,7 +55,8 @@ class ReferenceResolver:
         """
         for reference in table.references:
             target_id = row[reference.column]
-            if target_id and not (previous_row and previous_row[reference.column] == target_id):
+            is_changed = not previous_row or previous_row[reference.column] != target_id
+            if target_id is not None and is_changed:
                 self._resolve_reference(reference, row)
         for path in table.get_file_paths(row):
             mark_file_referenced(self._batch.session, path=path, scope_id=row["scope_id"])

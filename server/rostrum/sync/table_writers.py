@@ -19,9 +19,11 @@ def write_user(batch: RecordBatch, row: Row) -> None:
 
 
 def write_gear_item(batch: RecordBatch, row: Row) -> None:
-    """Give the item a new code when another item of the same owner already has its code."""
-    items = batch.find_rows(GEAR_ITEMS, owner_id=row["owner_id"], code=row["code"])
-    is_duplicate = any(item["id"] != row["id"] for item in items)
+    """Give a new item another code when an item of the same owner already has its code."""
+    is_new = batch.get_row(GEAR_ITEMS, row["id"]) is None
+    is_duplicate = is_new and batch.find_rows(
+        GEAR_ITEMS, owner_id=row["owner_id"], code=row["code"]
+    )
     batch.write_row(GEAR_ITEMS, {**row, "code": f"rcm:{uuid4()}"} if is_duplicate else row)
 
 
