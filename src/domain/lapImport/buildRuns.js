@@ -1,4 +1,5 @@
-// The checks that apply to every format: the order of lap numbers and the range of times.
+// The checks that apply to every format: lap numbers, ambiguous colons and the range of times.
+import { resolveColonTimes } from './colonTimes';
 import { isFirstLapPartial } from './gridStart';
 import { MAX_LAP_MS, MIN_LAP_MS } from '../lapLimits';
 import { createLineError } from './sourceText';
@@ -66,5 +67,5 @@ const buildRun = (label, sourceLaps) => {
 /** Validates a SourceRun and converts it to runs: none when it has no laps. */
 export const buildRuns = ({ label, laps }) =>
   splitAtRestarts(laps)
-    .map((runLaps) => buildRun(label, runLaps))
+    .map((runLaps) => buildRun(label, resolveColonTimes(runLaps)))
     .filter((run) => run.lapTimesMs.length > 0);

@@ -19,6 +19,14 @@ const MESSAGE_BUILDERS = {
     `${value} is longer than an hour. Write it in seconds, like 20.15, or remove it.`,
   ambiguous_commas: ({ value }) =>
     `${value} can be read in more than one way. Put a space or a new line between laps.`,
+  spaced_comma: ({ value }) =>
+    `${value} could be one time or two numbers. Remove the space beside the comma, or put each lap on its own line.`,
+  spaced_point: ({ value }) =>
+    `${value} could be one time, or a lap number and a time. Remove the space, or write “Lap” before the number.`,
+  ambiguous_colon: ({ value }) =>
+    `${value} could be seconds or minutes. Write seconds like 20.15 and minutes like 3:05.0, or remove it.`,
+  ambiguous_time_of_day: ({ value }) =>
+    `${value} could be a time of day or a lap. Remove it, or write the lap like 20.15 or 1:02.0.`,
   ambiguous_number: ({ value }) =>
     `${value} could be a lap number or a time. Write “Lap” before a lap number, or give a time its decimals.`,
   attached_lap_number: ({ value }) =>

@@ -1,5 +1,5 @@
 import { MAX_LAP_MS, MIN_LAP_MS } from '../lapLimits';
-import { isIntegerText, parseTimeText } from './timeText';
+import { hasAmbiguousColon, isIntegerText, parseTimeText } from './timeText';
 
 /** Splits `ms`, which may be null, into the texts of the minutes and seconds inputs. */
 export const formatLapTimeInput = (ms) => ({
@@ -15,7 +15,9 @@ export const parseLapTimeInput = (texts, minimumMs = MIN_LAP_MS) => {
   if (minutes && !isIntegerText(minutes)) return { errorMessage: 'Enter whole minutes.' };
 
   const secondsMs = parseTimeText(seconds || '0');
-  if (secondsMs === null) return { errorMessage: 'Enter the seconds, like 20.15.' };
+  if (secondsMs === null || hasAmbiguousColon(seconds)) {
+    return { errorMessage: 'Enter the seconds, like 20.15.' };
+  }
   if (!Number.isInteger(secondsMs)) return { errorMessage: 'Use at most 3 decimal places.' };
   if (Number(minutes) > 0 && secondsMs >= 60_000) {
     return { errorMessage: 'Enter less than 60 seconds, or clear the minutes.' };

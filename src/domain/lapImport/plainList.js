@@ -1,14 +1,18 @@
 // Lap times as people type them. A title starts a run, and summary lines are skipped.
+import { readAsSeconds, usesDecimalColons } from './colonTimes';
 import { findLapColumnIndex, rejectCumulativeTimes, rejectUnlabeledTotal } from './cumulativeTimes';
 import { isCumulativeHeading, isLapTimeHeading, normalizeHeading } from './headings';
 import { readPlainListLine } from './plainListLine';
 import {
   rejectAttachedLapNumbers,
+  rejectSpacedPoints,
   rejectSplitTimes,
   rejectStrayLapNumbers,
   resolveBareLapNumbers,
 } from './plainListNumbers';
 import { createLineError, isSummaryLabel } from './sourceText';
+import { resolveSpacedCommas } from './spacedCommas';
+import { convertTimesOfDayToTitles } from './timeOfDayTitles';
 import { containsTime, parseTimeText } from './timeText';
 
 const BLANK_OR_RULE = /^[\s,;|"'=_*`:–—-]*$/;
@@ -57,15 +61,22 @@ const joinLapLabelLines = (lines) => {
     .filter((_, index) => !isLabelAboveTime(index));
 };
 
+/** Returns `{lineNumber, value}` per title and line of laps, the latter with its laps as `row`. */
+const readEntries = (lines) =>
+  lines.flatMap(({ lineNumber, text }) => {
+    const value = text.trim();
+    if (BLANK_OR_RULE.test(value) || isSummaryLine(value)) return [];
+    if (isTitleLine(value)) return { lineNumber, value };
+    return { lineNumber, value, row: readPlainListLine({ lineNumber, text: value }) };
+  });
+
 /** Returns `{title, rows}` per run, where `title` is the `{lineNumber, value}` above it, if any. */
-const splitBlocks = (lines) => {
+const splitBlocks = (entries) => {
   const blocks = [];
   let title;
-  for (const { lineNumber, text: untrimmedText } of lines) {
-    const text = untrimmedText.trim();
-    if (BLANK_OR_RULE.test(text) || isSummaryLine(text)) continue;
-    if (isTitleLine(text)) {
-      title = { lineNumber, value: text };
+  for (const entry of entries) {
+    if (!entry.row) {
+      title = entry;
       continue;
     }
     // Text between laps is a title only in a list whose first run has a name.
@@ -73,7 +84,7 @@ const splitBlocks = (lines) => {
       throw createLineError('unreadable_time', title);
     }
     if (title || blocks.length === 0) blocks.push({ title, rows: [] });
-    blocks[blocks.length - 1].rows.push(readPlainListLine({ lineNumber, text }));
+    blocks[blocks.length - 1].rows.push(entry.row);
     title = undefined;
   }
   if (title && blocks.length > 0 && !isFootnote(title.value)) {
@@ -98,8 +109,12 @@ const checkOneTimePerLapNumber = (row) => {
   if (extraLap) throw createLineError('several_times', extraLap);
 };
 
+/** Precedes the checks for totals, which compare the times with each other. */
+const resolveDecimalColons = (rows) =>
+  rows.some(usesDecimalColons) ? rows.map((row) => row.map(readAsSeconds)) : rows;
+
 const readBlockLaps = ({ title, rows: sourceRows }) => {
-  const rows = resolveBareLapNumbers(sourceRows);
+  const rows = resolveDecimalColons(resolveSpacedCommas(resolveBareLapNumbers(sourceRows)));
   const lapColumnIndex = findLapColumnIndex(rows);
   if (lapColumnIndex !== undefined) {
     return rows.map((row) => ({ ...row[lapColumnIndex], lapNumber: row[0].lapNumber }));
@@ -116,8 +131,11 @@ const readBlockLaps = ({ title, rows: sourceRows }) => {
   return laps;
 };
 
-export const readPlainList = (lines) =>
-  splitBlocks(joinLapLabelLines(lines)).map((block) => ({
+export const readPlainList = (lines) => {
+  const entries = convertTimesOfDayToTitles(readEntries(joinLapLabelLines(lines)));
+  rejectSpacedPoints(entries);
+  return splitBlocks(entries).map((block) => ({
     label: block.title?.value.replace(/:$/, ''),
     laps: readBlockLaps(block),
   }));
+};

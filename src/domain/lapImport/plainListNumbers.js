@@ -1,17 +1,19 @@
 // Decides which bare integers of a plain list are lap numbers. A row is the SourceLaps of one line.
-import { quantileSorted, sort } from 'd3-array';
-
 import { createLineError } from './sourceText';
+import { createSpacedCommaError } from './spacedCommas';
 import { isIntegerText } from './timeText';
+import { computeMedianMs } from './typicalLap';
 
 const MIN_INTEGER_TIME_RATIO = 0.75;
+const SPACED_POINT = /^\d+\. \d{1,3}$/;
 
 const isBareInteger = (lap) => lap.lapNumber === undefined && isIntegerText(lap.value);
 
-const setLapNumber = ({ ms, value, lineNumber }, numberLap) => ({
+const setLapNumber = ({ ms, value, lineNumber, isBeforeComma }, numberLap) => ({
   ms,
   value,
   lineNumber,
+  isBeforeComma,
   lapNumber: Number(numberLap.value),
 });
 
@@ -33,14 +35,16 @@ const hasBareLapNumbers = (rows) => {
   if (!secondLap || !isBareInteger(firstLap)) return false;
   // No lap takes 0 or 1 seconds.
   if (Number(firstLap.value) <= 1) return true;
-  if (rows.length < 2 || !rows.every((row) => row.length > 1 && isBareInteger(row[0])))
+  if (rows.length < 2 || !rows.every((row) => row.length > 1 && isBareInteger(row[0]))) {
     return false;
+  }
   if (rows.some((row) => !isIntegerText(row[1].value))) return true;
 
   // "20 21" above "21 22" is two numbered laps, or four laps.
   const isCounting = rows.every(
     (row, index) => Number(row[0].value) === Number(firstLap.value) + index,
   );
+  if (isCounting && firstLap.isBeforeComma) throw createSpacedCommaError([firstLap, secondLap]);
   if (isCounting) throw createLineError('ambiguous_number', firstLap);
   return false;
 };
@@ -55,7 +59,7 @@ export const rejectStrayLapNumbers = (laps) => {
   );
   if (candidates.length === 0) return;
 
-  const medianMs = quantileSorted(sort(laps.map((lap) => lap.ms)), 0.5);
+  const medianMs = computeMedianMs(laps);
   const strayLap = candidates.find((lap) => lap.ms < MIN_INTEGER_TIME_RATIO * medianMs);
   if (strayLap) throw createLineError('ambiguous_number', strayLap);
 };
@@ -73,5 +77,14 @@ export const rejectSplitTimes = (laps) => {
   const splitLap = laps.find((lap) => lap.lapNumber !== undefined && isIntegerText(lap.value));
   if (splitLap && laps.some((lap) => lap.lapNumber === undefined)) {
     throw createLineError('ambiguous_number', { ...splitLap, value: String(splitLap.lapNumber) });
+  }
+};
+
+/** Throws when all lines of laps are like "20. 15", and no lap 1 shows that they are numbered. */
+export const rejectSpacedPoints = (entries) => {
+  const lapEntries = entries.filter(({ row }) => row);
+  const isSpacedPoint = ({ value, row }) => SPACED_POINT.test(value) && row[0].lapNumber > 1;
+  if (lapEntries.length > 0 && lapEntries.every(isSpacedPoint)) {
+    throw createLineError('spaced_point', lapEntries[0]);
   }
 };

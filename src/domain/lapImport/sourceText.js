@@ -8,6 +8,8 @@ import CodedError from '../../utils/CodedError';
  * @property {string} value The time as the source writes it.
  * @property {number} [lineNumber]
  * @property {number} [lapNumber]
+ * @property {boolean} [isBeforeComma] In a plain list, whether a comma follows `value`.
+ * @property {boolean} [isColonDecimal] Whether `ms` reads an ambiguous colon as a decimal point.
  * @property {boolean} [excluded]
  * @property {boolean} [isFirstCrossing] It counts as a lap when its `lapNumber` is 1.
  *

@@ -1,4 +1,5 @@
 // Any delimited table with a lap time column.
+import { readAsSeconds, usesDecimalColons } from './colonTimes';
 import { rejectCumulativeTimes, rejectUnlabeledTotal } from './cumulativeTimes';
 import { isLapTimeHeading } from './headings';
 import { findTableHeader } from './tableHeader';
@@ -9,9 +10,10 @@ export const readSpreadsheetCsv = (lines) => {
   if (!header) return null;
 
   const runs = readTableRuns(lines, header);
-  runs.forEach(({ laps }) => rejectUnlabeledTotal(laps));
-  if (!isLapTimeHeading(header.headings[header.timeIndex])) {
-    runs.forEach(({ laps }) => rejectCumulativeTimes(laps));
+  for (const run of runs) {
+    const laps = usesDecimalColons(run.laps) ? run.laps.map(readAsSeconds) : run.laps;
+    rejectUnlabeledTotal(laps);
+    if (!isLapTimeHeading(header.headings[header.timeIndex])) rejectCumulativeTimes(laps);
   }
   return runs;
 };

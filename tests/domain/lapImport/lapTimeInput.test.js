@@ -13,6 +13,7 @@ test.each([
 test.each([
   ['1.5', '', 'Enter whole minutes.'],
   ['', 'fast', 'Enter the seconds, like 20.15.'],
+  ['', '20:15', 'Enter the seconds, like 20.15.'],
   ['', '20.1234', 'Use at most 3 decimal places.'],
   ['1', '62.48', 'Enter less than 60 seconds, or clear the minutes.'],
   ['', '1.999', "A lap can't be shorter than 2 seconds."],
