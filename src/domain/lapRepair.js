@@ -1,8 +1,7 @@
 // Each repair takes a run, `{firstCrossingMs, firstCrossingIsLap, laps}`, and returns a new one.
 // `lapIndex` is a position in `laps`, or FIRST_CROSSING_INDEX. An added lap has no `id`.
-import { MAX_LAP_MS, MIN_LAP_MS } from './lapLimits';
+import { MAX_LAP_MS, MAX_SESSION_LAP_COUNT, MIN_LAP_MS } from './lapLimits';
 import { FIRST_CROSSING_INDEX } from './lapRows';
-import { MAX_SESSION_LAP_COUNT } from '../constants/laps';
 import RECORD_FIELDS from '../constants/recordFields.json';
 
 const getTimeMs = (run, lapIndex) =>

@@ -1,9 +1,8 @@
 import { applyGridStart, isFirstLapPartial } from './gridStart';
-import { MAX_SESSION_LAP_COUNT } from '../../constants/laps';
 import { formatLapTime } from '../../utils/lapTimes';
 import { formatNumber } from '../../utils/numbers';
 import { computeResult } from '../lapAnalysis';
-import { MIN_LAP_MS } from '../lapLimits';
+import { MAX_SESSION_LAP_COUNT, MIN_LAP_MS } from '../lapLimits';
 import { DURATION_MINUTES } from '../timingSessions';
 
 const getPlanErrorMessage = ({ laps, newLaps, canStartFromGrid }) => {

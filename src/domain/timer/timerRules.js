@@ -1,8 +1,7 @@
 // The running lap's start is derived from the records, so any device can compute it at any time.
 // A lap is the difference of two whole-millisecond times, so rounding does not accumulate.
-import { MAX_SESSION_LAP_COUNT } from '../../constants/laps';
 import { computeResult } from '../lapAnalysis';
-import { MAX_LAP_MS, MIN_LAP_MS } from '../lapLimits';
+import { MAX_LAP_MS, MAX_SESSION_LAP_COUNT, MIN_LAP_MS } from '../lapLimits';
 import { computeRunMinutes } from '../timingSessions';
 
 /**

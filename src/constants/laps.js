@@ -1,1 +1,0 @@
-export const MAX_SESSION_LAP_COUNT = 5000;
