@@ -1,4 +1,4 @@
-import { group, least, min, sort } from 'd3-array';
+import { descending, greatest, group, least, min, mode, sort } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
@@ -45,29 +45,62 @@ export const formatDatesAndVenue = ({ venue, startDate, endDate }) => {
   return joinDetails(dates.map(formatShortDate).join(' – '), venue);
 };
 
-// Results compare only between runs of one length, and an event's qualifiers share theirs.
 const RESULT_TYPE_PRIORITY = ['qualifier', 'final', 'practice'];
 
+const filterByType = (runs) =>
+  RESULT_TYPE_PRIORITY.map((type) => runs.filter(({ sessionType }) => sessionType === type)).find(
+    (typeRuns) => typeRuns.length > 0,
+  );
+
+/** Keeps the runs of `eventCarId`, or else of the car with the most runs, the earlier in a tie. */
+const filterByCar = (runs, eventCarId) => {
+  const runsByCarId = group(
+    sort(runs, ({ startedAt }) => startedAt),
+    ({ carId }) => carId,
+  );
+  return eventCarId && runsByCarId.has(eventCarId)
+    ? runsByCarId.get(eventCarId)
+    : greatest(runsByCarId.values(), (carRuns) => carRuns.length);
+};
+
 /**
- * Returns an event's best result, the most laps in the least time, or undefined without laps.
- * `sessionLaps[index]` are the laps of `sessions[index]`.
+ * Keeps the runs of the most frequent length. The longer one wins a tie, because an import can
+ * infer a short length from a retirement. A run without a length is kept unless it ran longer.
  */
-export const findBestResult = (sessions, sessionLaps) => {
-  const results = sessions
-    .map((session, index) => ({
-      ...computeResult(session, sessionLaps[index]),
-      priority: RESULT_TYPE_PRIORITY.indexOf(session.sessionType),
-    }))
-    .filter(({ lapCount }, index) => lapCount > 0 && sessions[index].state === 'finished');
-  return least(
-    results,
-    (first, second) => first.priority - second.priority || compareResults(first, second),
+const filterByDuration = (runs) => {
+  const durations = runs.map(({ durationSeconds }) => durationSeconds).filter(Boolean);
+  if (durations.length === 0) return runs;
+  const durationSeconds = mode(sort(durations, descending));
+
+  return runs.filter((run) =>
+    run.durationSeconds
+      ? run.durationSeconds === durationSeconds
+      : computeResult(run, run.laps.slice(0, -1)).totalMs < durationSeconds * 1000,
   );
 };
 
-/** Returns the best finishing position in a final, or undefined. */
-export const findFinalPosition = (sessions) =>
+/**
+ * Returns an event's best `{lapCount, totalMs, carId}`, or undefined without laps. Results compare
+ * only within one type, car and length. `sessionLaps[index]` are the laps of `sessions[index]`.
+ */
+export const findBestResult = (event, sessions, sessionLaps) => {
+  const runs = sessions
+    .map((session, index) => ({ ...session, laps: sessionLaps[index] }))
+    .filter((run) => run.state === 'finished' && computeResult(run, run.laps).lapCount > 0);
+  if (runs.length === 0) return undefined;
+
+  const comparableRuns = filterByDuration(filterByCar(filterByType(runs), event.carId));
+  return least(
+    comparableRuns.map((run) => ({ ...computeResult(run, run.laps), carId: run.carId })),
+    compareResults,
+  );
+};
+
+/** Returns the best position in a final, of the car `carId` if that is given. Undefined if none. */
+export const findFinalPosition = (sessions, carId) =>
   min(
-    sessions.filter(({ sessionType }) => sessionType === 'final'),
+    sessions
+      .filter((session) => session.sessionType === 'final')
+      .filter((session) => carId === undefined || session.carId === carId),
     ({ finishPosition }) => finishPosition,
   );

@@ -1,5 +1,6 @@
 import {
   findBestResult,
+  findFinalPosition,
   formatDaysToGo,
   getEventState,
   shiftEndDate,
@@ -7,8 +8,6 @@ import {
 import { buildLaps } from '../support/laps';
 
 const EVENT = { startDate: '2026-05-08', endDate: '2026-05-09', finishedAt: null };
-
-const buildSession = (sessionType, state = 'finished') => ({ sessionType, state });
 
 test.each([
   ['2026-05-07', false, 'planned'],
@@ -38,23 +37,84 @@ test('an event keeps its length when its start date moves', () => {
 });
 
 describe('the best result', () => {
+  const buildSession = (lapCount, lapMs, fields) => ({
+    state: 'finished',
+    sessionType: 'qualifier',
+    carId: 'buggy',
+    durationSeconds: 300,
+    laps: buildLaps(Array(lapCount).fill(lapMs)),
+    ...fields,
+  });
+
+  const findResult = (sessions, event = { carId: 'buggy' }) =>
+    findBestResult(
+      event,
+      sessions,
+      sessions.map(({ laps }) => laps),
+    );
+
   test('has the most laps in the least time', () => {
-    const sessions = ['qualifier', 'qualifier', 'qualifier'].map((type) => buildSession(type));
-    const sessionLaps = [[20_000], [21_000, 21_000], [22_000, 22_000]].map((ms) => buildLaps(ms));
+    const sessions = [buildSession(14, 22_000), buildSession(15, 20_100), buildSession(15, 21_000)];
 
-    expect(findBestResult(sessions, sessionLaps)).toMatchObject({ lapCount: 2, totalMs: 42_000 });
+    expect(findResult(sessions)).toMatchObject({ lapCount: 15, totalMs: 301_500 });
   });
 
-  test('comes from a qualifier even when a practice was longer', () => {
-    const sessions = [buildSession('practice'), buildSession('qualifier')];
-    const sessionLaps = [buildLaps([20_000, 20_000]), buildLaps([21_000])];
+  test.each([
+    ['a practice', { sessionType: 'practice' }],
+    ['a final', { sessionType: 'final' }],
+    ['a running session', { state: 'running' }],
+    ["another car than the event's", { carId: 'truggy' }],
+    ['a less frequent length', { durationSeconds: 420 }],
+    ['a longer run without a length', { durationSeconds: null }],
+  ])('does not come from %s', (_, fields) => {
+    const sessions = [
+      buildSession(21, 20_100, fields),
+      buildSession(15, 21_000),
+      buildSession(14, 22_000),
+    ];
 
-    expect(findBestResult(sessions, sessionLaps)).toMatchObject({ lapCount: 1, totalMs: 21_000 });
+    expect(findResult(sessions).lapCount).toBe(15);
   });
 
-  test('omits a running session', () => {
-    const sessions = [buildSession('qualifier', 'running')];
+  test('comes from the car with the most runs when the event has no car', () => {
+    const sessions = [
+      buildSession(16, 19_000, { carId: 'truggy' }),
+      buildSession(15, 21_000),
+      buildSession(14, 22_000),
+    ];
 
-    expect(findBestResult(sessions, [buildLaps([20_000])])).toBeUndefined();
+    expect(findResult(sessions, { carId: null }).carId).toBe('buggy');
   });
+
+  test('comes from a full run when a retirement has a shorter length', () => {
+    const sessions = [buildSession(9, 20_100, { durationSeconds: 180 }), buildSession(15, 21_000)];
+
+    expect(findResult(sessions).lapCount).toBe(15);
+  });
+
+  test('can come from a run without a length that lasted as long as the others', () => {
+    const sessions = [
+      buildSession(14, 22_000),
+      buildSession(15, 21_000, { durationSeconds: null }),
+    ];
+
+    expect(findResult(sessions).lapCount).toBe(15);
+  });
+
+  test('is undefined without laps', () => {
+    expect(findResult([buildSession(0)])).toBeUndefined();
+  });
+});
+
+test.each([
+  ['buggy', 5],
+  [undefined, 2],
+])('the final position for carId %p is %i', (carId, expectedPosition) => {
+  const sessions = [
+    { sessionType: 'qualifier', carId: 'buggy', finishPosition: 1 },
+    { sessionType: 'final', carId: 'buggy', finishPosition: 5 },
+    { sessionType: 'final', carId: 'truggy', finishPosition: 2 },
+  ];
+
+  expect(findFinalPosition(sessions, carId)).toBe(expectedPosition);
 });

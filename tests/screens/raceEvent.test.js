@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRecord } from '../../dev/recordFactory';
+import { buildSessionRecords } from '../../dev/sessionFactory';
 import { fillField, openTab, pressButton, renderSignedInApp } from '../support/renderApp';
 
 const car = buildRecord('cars');
@@ -20,6 +21,19 @@ test('shows the days to go of an upcoming event', async () => {
   await openRacing();
 
   expect(screen.getByText('In 3 days')).toBeOnTheScreen();
+});
+
+test("shows the best result and position of the event's car, not of a second class", async () => {
+  const truggy = buildRecord('cars', { name: 'Truggy' });
+  const final = { eventId: event.id, sessionType: 'final' };
+  const sessionRecords = buildSessionRecords([
+    { ...final, carId: car.id, finishPosition: 5, lapTimesMs: [30_000, 31_000] },
+    { ...final, carId: truggy.id, finishPosition: 1, lapTimesMs: [20_000, 20_000, 21_000] },
+  ]);
+
+  await openRacing({ cars: [car, truggy], ...sessionRecords });
+
+  expect(screen.getByText('2/1:01.000 · Final P5')).toBeOnTheScreen();
 });
 
 test('suggests the venue of an earlier event', async () => {

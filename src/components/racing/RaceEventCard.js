@@ -10,7 +10,7 @@ import Text from '../ui/Text';
 
 /** The large card of an active event, or of the next planned one. */
 const RaceEventCard = ({ event, state, today, onPress }) => {
-  const { checklistProgress, resultText, positionText } = useEventSummary(event.id);
+  const { checklistProgress, resultText, positionText } = useEventSummary(event);
 
   const summary = (checklistProgress || resultText) && (
     <>

@@ -17,7 +17,7 @@ const formatShortMonth = createDateFormatter({ month: 'short' });
 /** A planned event with its days to go and checklist, or a finished one with its result. */
 const RaceEventRow = ({ event, state, today, onPress }) => {
   const styles = useThemedStyles(buildStyles);
-  const { checklistProgress, resultText, positionText } = useEventSummary(event.id);
+  const { checklistProgress, resultText, positionText } = useEventSummary(event);
   const isPlanned = state === 'planned';
 
   return (

@@ -9,19 +9,19 @@ import { selectSessionLaps } from '../../store/sessionSelectors';
 import { formatResult } from '../../utils/lapTimes';
 
 /** Returns what the Racing list shows of an event. Each value is falsy when there is none. */
-const useEventSummary = (eventId) => {
-  const items = useChecklistItems({ eventId });
-  const sessions = useRecordsByField('timingSessions', 'eventId', eventId);
+const useEventSummary = (event) => {
+  const items = useChecklistItems({ eventId: event.id });
+  const sessions = useRecordsByField('timingSessions', 'eventId', event.id);
   const sessionLaps = useSelector(
     (state) => sessions.map(({ id }) => selectSessionLaps(state, id)),
     shallowEqual,
   );
-  const bestResult = findBestResult(sessions, sessionLaps);
+  const bestResult = findBestResult(event, sessions, sessionLaps);
 
   return {
     checklistProgress: items.length > 0 ? computeChecklistProgress(items) : undefined,
     resultText: bestResult && formatResult(bestResult),
-    positionText: formatPosition(findFinalPosition(sessions)),
+    positionText: formatPosition(findFinalPosition(sessions, bestResult?.carId)),
   };
 };
 
