@@ -17,12 +17,18 @@ export const getComparisonNames = (reports) =>
     ([firstName, secondName]) => firstName !== secondName,
   ) ?? ['This session', 'Other session'];
 
-const buildResultRow = (results) => ({
-  label: 'Result',
-  isPrimary: true,
-  texts: results.map((result) => (result.lapCount > 0 ? formatResult(result) : MISSING_FIGURE)),
-  order: results.every(({ lapCount }) => lapCount > 0) ? compareResults(...results) : 0,
-});
+const buildResultRow = ([first, second]) => {
+  const results = [first.result, second.result];
+  const areComparable =
+    first.session.durationSeconds === second.session.durationSeconds &&
+    results.every(({ lapCount }) => lapCount > 0);
+  return {
+    label: 'Result',
+    isPrimary: true,
+    texts: results.map((result) => (result.lapCount > 0 ? formatResult(result) : MISSING_FIGURE)),
+    order: areComparable ? compareResults(...results) : 0,
+  };
+};
 
 /** Returns `[{label, isPrimary, cells}]` for two session reports. A cell is `{text, isBetter}`. */
 export const buildComparisonRows = (reports) => {
@@ -37,15 +43,13 @@ export const buildComparisonRows = (reports) => {
     };
   });
 
-  return [buildResultRow(reports.map(({ result }) => result)), ...figureRows].map(
-    ({ texts, order, ...row }) => ({
-      ...row,
-      cells: [
-        { text: texts[0], isBetter: order < 0 },
-        { text: texts[1], isBetter: order > 0 },
-      ],
-    }),
-  );
+  return [buildResultRow(reports), ...figureRows].map(({ texts, order, ...row }) => ({
+    ...row,
+    cells: [
+      { text: texts[0], isBetter: order < 0 },
+      { text: texts[1], isBetter: order > 0 },
+    ],
+  }));
 };
 
 /** Divides the other `sessions` into list sections, the most comparable with `session` first. */

@@ -6,9 +6,13 @@ import {
 } from '../../src/domain/sessionComparison';
 import { buildLaps } from '../support/laps';
 
-const buildReport = (lapTimesMs) => {
+const buildReport = (lapTimesMs, durationSeconds = null) => {
   const laps = buildLaps(lapTimesMs);
-  return { analysis: analyzeLaps(laps), result: computeResult({}, laps) };
+  return {
+    session: { durationSeconds },
+    analysis: analyzeLaps(laps),
+    result: computeResult({}, laps),
+  };
 };
 
 test.each([
@@ -22,6 +26,14 @@ test.each([
 
   const { cells } = rows.find((row) => row.label === label);
   expect(cells.map(({ isBetter }) => isBetter)).toEqual(expected);
+});
+
+test('marks neither result when the sessions have different lengths', () => {
+  const reports = [buildReport([30_000, 31_000], 60), buildReport([40_000, 40_000, 41_000], 120)];
+
+  const { cells } = buildComparisonRows(reports).find(({ label }) => label === 'Result');
+
+  expect(cells.map(({ isBetter }) => isBetter)).toEqual([false, false]);
 });
 
 describe('getComparisonNames', () => {
