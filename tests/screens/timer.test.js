@@ -107,6 +107,21 @@ describe('a lap', () => {
 
     expect(await pullLapTimes(account)).toEqual([21_500, 5000]);
   });
+
+  test('that was typed and then removed by Undo leaves the running lap as it was', async () => {
+    const { account } = await startTimer();
+    const startTimestamp = performance.now();
+    await pressButton('By hand');
+    await fillField('Lap times', '21.5 22.5');
+    await pressButton('Save');
+    await pressButton('Undo');
+    await pressButton('Undo');
+    await advanceTime(5000);
+
+    await touchButton('Lap', startTimestamp + 5000);
+
+    expect(await pullLapTimes(account)).toEqual([5000]);
+  });
 });
 
 describe('feedback', () => {
