@@ -10,8 +10,9 @@ export const getSessionVenue = (session, event) => event?.venue ?? session.venue
 
 /** Venue names that differ only in case, accents or spacing have the same key. */
 export const getVenueKey = (venue) => {
-  if (!keysByVenue.has(venue))
+  if (!keysByVenue.has(venue)) {
     keysByVenue.set(venue, normalizeText(venue ?? '').replace(/\s+/g, ''));
+  }
   return keysByVenue.get(venue);
 };
 

@@ -168,7 +168,7 @@ test.each([
   expect(await account.pullRecords('timingSessions')).toMatchObject([{ runMinutes: expected }]);
 });
 
-test('names the line and the value that prevent saving, and keeps the text', async () => {
+test('names the line and the value that prevent saving', async () => {
   await openAddLaps();
   await fillField('Lap times', '20.15\n1.5');
 
@@ -177,6 +177,14 @@ test('names the line and the value that prevent saving, and keeps the text', asy
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Line 2: “1.5” is too short. A lap takes at least 2 seconds, so correct it or remove it.',
   );
+});
+
+test('keeps the text when an error prevents saving', async () => {
+  await openAddLaps();
+  await fillField('Lap times', '20.15\n1.5');
+
+  await pressButton('Save');
+
   expect(screen.getByLabelText('Lap times')).toHaveDisplayValue('20.15\n1.5');
 });
 
