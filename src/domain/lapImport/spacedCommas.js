@@ -18,7 +18,7 @@ const canBeOneTime = (lap, nextLap) =>
 const groupLaps = (row) => {
   const groups = [];
   for (const lap of row) {
-    const lastGroup = groups.at(-1);
+    const lastGroup = groups[groups.length - 1];
     if (lastGroup?.length === 1 && canBeOneTime(lastGroup[0], lap)) lastGroup.push(lap);
     else groups.push([lap]);
   }
@@ -29,7 +29,7 @@ const joinGroup = ([lap, decimals]) =>
   decimals ? readLap(`${lap.value}, ${decimals.value}`, lap.lineNumber, lap.lapNumber) : lap;
 
 const hasCommaBetweenGroups = (groups) =>
-  groups.slice(0, -1).some((group) => group.at(-1).isBeforeComma);
+  groups.slice(0, -1).some((group) => group[group.length - 1].isBeforeComma);
 
 /** Decimals range from 0 to 99, whereas laps stay near each other. */
 const areSecondValuesScattered = (pairs) => {
