@@ -1,8 +1,10 @@
 """Command line: `python -m dev_server [--database-suffix SUFFIX] {migrate,api,worker}`."""
 
 import argparse
+import signal
 import sys
 from pathlib import Path
+from types import FrameType
 
 import uvicorn
 from sqlalchemy import make_url
@@ -14,6 +16,17 @@ from dev_server.senders import PrintingPushSender, RecordingMailSender
 from dev_server.settings import build_settings
 from rostrum.core.settings import Settings
 from rostrum.worker import run_worker
+
+
+class GracefulServer(uvicorn.Server):
+    """Handles SIGINT as SIGTERM.
+
+    Ctrl-C on `npm run dev` sends SIGINT twice: from the terminal and from `concurrently`. On a
+    second SIGINT, uvicorn would cancel the application's shutdown and print a traceback.
+    """
+
+    def handle_exit(self, _sig: int, frame: FrameType | None) -> None:
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def run_migrations(settings: Settings, arguments: argparse.Namespace) -> None:
@@ -29,7 +42,8 @@ def run_migrations(settings: Settings, arguments: argparse.Namespace) -> None:
 
 def run_api(settings: Settings, arguments: argparse.Namespace) -> None:
     app = create_development_app(settings, preview_directory=arguments.preview_directory)
-    uvicorn.run(app, host=arguments.host, port=arguments.port, log_level=arguments.log_level)
+    config = uvicorn.Config(app, arguments.host, arguments.port, log_level=arguments.log_level)
+    GracefulServer(config).run()
 
 
 def run_development_worker(settings: Settings, _: argparse.Namespace) -> None:
