@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
@@ -49,15 +49,40 @@ test('a tap on the label of a switch toggles it', () => {
   expect(handleChange).toHaveBeenCalledWith(true);
 });
 
-test('a toast is announced to a screen reader', () => {
-  render(
-    <ToastProvider>
-      <SaveButton />
-      <Toast />
-    </ToastProvider>,
-  );
+describe('a toast', () => {
+  const showToast = () => fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  beforeEach(() => {
+    render(
+      <ToastProvider>
+        <SaveButton />
+        <Toast />
+      </ToastProvider>,
+    );
+  });
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Template saved');
+  test('is announced to a screen reader', () => {
+    showToast();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Template saved');
+  });
+
+  test('is hidden after its duration', () => {
+    showToast();
+
+    advanceTime(5000);
+
+    expect(screen.queryByText('Template saved')).toBeNull();
+  });
+
+  test('gets its full duration when it replaces one with the same message', () => {
+    showToast();
+    advanceTime(3000);
+
+    showToast();
+    advanceTime(3000);
+
+    expect(screen.getByText('Template saved')).toBeOnTheScreen();
+  });
 });

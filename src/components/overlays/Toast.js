@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Snackbar } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
@@ -14,6 +15,14 @@ const Toast = () => {
   const toast = useCurrentToast();
   const showToast = useShowToast();
   useAnnouncement(toast?.message);
+
+  // Snackbar's own timer would not restart for a new toast with the same message.
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => showToast(null), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, showToast]);
+
   if (!toast) return null;
 
   return (
@@ -21,7 +30,7 @@ const Toast = () => {
       key={toast.message}
       visible
       accessibilityLiveRegion="none"
-      duration={DURATION_MS}
+      duration={Infinity}
       action={
         toast.action && {
           ...toast.action,
