@@ -8,6 +8,7 @@ import {
   renderApp,
   renderSignedInApp,
 } from '../support/renderApp';
+import { createAccountWithDevice } from '../support/testDevice';
 import { createServerWithAccount, createTestServices } from '../support/testServices';
 
 const renderSignIn = async () => {
@@ -59,6 +60,21 @@ test('a revoked session returns to Sign-in with the error, Retry and the address
   expect(screen.getByRole('alert')).toHaveTextContent(/^You were signed out/);
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(account.email);
+});
+
+test('a double tap on Retry after a startup error starts one sync loop', async () => {
+  const { server, device } = await createAccountWithDevice();
+  const services = createTestServices(server, device.services);
+  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+  const openSocket = jest.spyOn(services.live, 'openSocket');
+  await renderApp(services);
+  const retryButton = screen.getByRole('button', { name: 'Retry' });
+
+  fireEvent.press(retryButton);
+  fireEvent.press(retryButton);
+  await advanceTime(0);
+
+  expect(openSocket).toHaveBeenCalledTimes(1);
 });
 
 describe('password reset', () => {

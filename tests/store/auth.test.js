@@ -77,6 +77,22 @@ test('a sign-in with unreadable storage ends in the startup error', async () => 
   expect(getAuth(device).status).toBe('startupFailed');
 });
 
+test('ignores a sign-in response that arrives after another user has signed in', async () => {
+  const { server, account } = await createAccountWithDevice({ cars: [buildRecord('cars')] });
+  const otherAccount = await registerAccount({ adapter: server.handleRequest });
+  const device = createDevice(server);
+  const lateResponse = server.routes['post /auth/login']({ body: otherAccount });
+  jest
+    .spyOn(server.routes, 'post /auth/login')
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 20_000, lateResponse)));
+  device.dispatch(signIn(otherAccount));
+  await device.dispatch(signIn(account));
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(device.getRecords('users')).toMatchObject([{ id: account.user.id }]);
+});
+
 describe('an expired sign-in', () => {
   test('returns to Sign-in with the reason and the address', async () => {
     const { account, device } = await createRefusedDevice('token_expired');

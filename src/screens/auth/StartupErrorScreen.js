@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import ErrorView from '../../components/ui/ErrorView';
 import { SCREEN_GUTTER } from '../../constants/layout';
+import useAsyncAction from '../../hooks/useAsyncAction';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import { restoreSignIn } from '../../store/auth/authThunks';
 
@@ -11,13 +12,14 @@ const StartupErrorScreen = () => {
   const dispatch = useDispatch();
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const { runAction } = useAsyncAction(() => dispatch(restoreSignIn()));
 
   return (
     <View style={[styles.screen, { borderTopWidth: insets.top }]}>
       <ErrorView
         title="Can't open your records"
         message="Rostrum couldn't read this phone's storage. Nothing was changed or removed."
-        onRetry={() => dispatch(restoreSignIn())}
+        onRetry={runAction}
       />
     </View>
   );

@@ -38,6 +38,9 @@ const authenticate =
   async (dispatch, _, { api, storage, system, userSession }) => {
     /** @type {import('../../services/apiTypes').components['schemas']['SignInResponse']} */
     const { user, ...tokens } = await api.sendPublicRequest({ method: 'post', url, data });
+    // While this request was in flight, another screen's request signed a user in.
+    if (api.getCredentials()) return;
+
     const deviceId = (await storage.getItem(DEVICE_ID_KEY)) ?? system.createId();
     await storage.setItem(DEVICE_ID_KEY, deviceId);
     await removeRefusedToken(api, user.id);
