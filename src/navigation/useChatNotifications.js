@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import useNotificationTaps from './useNotificationTaps';
 import { useServices } from '../contexts/ServicesContext';
 import { selectUser } from '../store/auth/authSlice';
 import { selectClubs } from '../store/club/clubSelectors';
@@ -27,17 +28,20 @@ const useChatNotifications = () => {
     if (shouldRegister) push.register().catch(() => {});
   }, [push, shouldRegister]);
 
-  useEffect(
-    () =>
-      push.onMessage(({ clubId, isTapped }) => {
+  const subscribeToTaps = useCallback(
+    (listener) =>
+      push.onMessage((message) => {
         dispatch(syncNow());
-        if (!isTapped) return;
-        dispatch(showClub(clubId));
-        dispatch(showClubSection('chat'));
-        navigation.navigate('Home', { screen: 'Club' }, { pop: true });
+        if (message.isTapped) listener(message);
       }),
-    [dispatch, navigation, push],
+    [dispatch, push],
   );
+
+  useNotificationTaps(subscribeToTaps, ({ clubId }) => {
+    dispatch(showClub(clubId));
+    dispatch(showClubSection('chat'));
+    navigation.navigate('Home', { screen: 'Club' }, { pop: true });
+  });
 };
 
 export default useChatNotifications;

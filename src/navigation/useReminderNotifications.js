@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
+import useNotificationTaps from './useNotificationTaps';
 import { useServices } from '../contexts/ServicesContext';
 import useCurrentTime from '../hooks/useCurrentTime';
 import { useIsTableLoaded } from '../hooks/useRecords';
@@ -31,18 +32,14 @@ const useTapNavigation = () => {
   const navigation = useNavigation();
   const { notifications } = useServices();
 
-  useEffect(
-    () =>
-      notifications.subscribeToTaps(({ carId, gearId }) => {
-        if (carId) navigation.navigate('Car', { carId });
-        else if (gearId) navigation.navigate('GearItem', { gearId });
-        else navigation.navigate('Reminders');
-      }),
-    [navigation, notifications],
-  );
+  useNotificationTaps(notifications.subscribeToTaps, ({ carId, gearId }) => {
+    if (carId) navigation.navigate('Car', { carId });
+    else if (gearId) navigation.navigate('GearItem', { gearId });
+    else navigation.navigate('Reminders');
+  });
 };
 
-/** Keeps the device's notifications in step with the reminders, and opens what a tap refers to. */
+/** Reconciles the device's notifications with the reminders, and opens the screen of a tapped one. */
 const useReminderNotifications = () => {
   useReconciliation();
   useTapNavigation();
