@@ -32,6 +32,7 @@ export const BENCHMARK_SEASON = {
   messages: 2000,
 };
 
+const RANDOM_SEED = 1;
 const RECENT_MESSAGE_COUNT = 4;
 
 const createClub = async (admin, members) => {
@@ -49,9 +50,8 @@ export const insertSeasons = async ({
   members = [],
   countsPerSeason,
   seasonCount = 1,
-  seed = 1,
 }) => {
-  const options = { random: createRandom(seed), seasonCount, countsPerSeason };
+  const options = { random: createRandom(RANDOM_SEED), seasonCount, countsPerSeason };
   const accounts = [...members, account];
   const clubId = await createClub(account, members);
   const garageRecords = buildGarageRecords(options);

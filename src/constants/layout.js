@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const RADIUS = { input: 10, button: 12, card: 14, pill: 20, photoCard: 24, round: 999 };
 

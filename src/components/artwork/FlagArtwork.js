@@ -6,6 +6,7 @@ import ArtworkCanvas from './ArtworkCanvas';
 import { ARTWORK_COLORS, ARTWORK_PALETTES } from '../../constants/theme';
 
 const { dark, light, metal } = ARTWORK_COLORS;
+const { body } = ARTWORK_PALETTES[0];
 
 const SQUARE_SIZE = 21;
 const ROW_COUNT = 4;
@@ -24,22 +25,22 @@ const FLAG_PATH = buildFlagPath(() => true);
 const DARK_SQUARES_PATH = buildFlagPath(([column, row]) => (column + row) % 2 === 1);
 const SHADOW_PATH = buildFlagPath(([column]) => column === 2 || column === 3);
 
-const Stopwatch = ({ color }) => (
+const Stopwatch = () => (
   <G transform="translate(156 138) rotate(8)">
     <Path d="M0-50v-12M36-36l8-8" stroke={metal} strokeWidth={10} />
-    <Rect x={-13} y={-70} width={26} height={11} rx={4} fill={color} />
-    <Circle r={52} fill={color} />
+    <Rect x={-13} y={-70} width={26} height={11} rx={4} fill={body} />
+    <Circle r={52} fill={body} />
     <Circle r={44} fill={dark} opacity={0.22} />
     <Circle r={41} fill={light} />
-    <Path d="M0 0v-30a30 30 0 0 1 26 45z" fill={color} opacity={0.4} />
+    <Path d="M0 0v-30a30 30 0 0 1 26 45z" fill={body} opacity={0.4} />
     <Circle r={35} stroke={dark} strokeWidth={5} strokeDasharray="2 16.326" strokeDashoffset={1} />
     <Path d="m-6-3.5 31 18" stroke={dark} strokeWidth={4} strokeLinecap="round" />
     <Circle r={6} fill={dark} />
-    <Circle r={2} fill={color} />
+    <Circle r={2} fill={body} />
   </G>
 );
 
-const FlagArtwork = ({ color = ARTWORK_PALETTES[0].body, style }) => (
+const FlagArtwork = ({ style }) => (
   <ArtworkCanvas width={240} height={210} style={style}>
     <Ellipse cx={128} cy={193} rx={76} ry={5} fill={dark} opacity={0.32} />
     <G transform="translate(42 38) rotate(-11)">
@@ -47,9 +48,9 @@ const FlagArtwork = ({ color = ARTWORK_PALETTES[0].body, style }) => (
       <Path d={DARK_SQUARES_PATH} fill={dark} />
       <Path d={SHADOW_PATH} fill={dark} opacity={0.14} />
       <Path d="M-2-6v159" stroke={metal} strokeWidth={7} strokeLinecap="round" />
-      <Circle cx={-2} cy={-10} r={7} fill={color} />
+      <Circle cx={-2} cy={-10} r={7} fill={body} />
     </G>
-    <Stopwatch color={color} />
+    <Stopwatch />
   </ArtworkCanvas>
 );
 

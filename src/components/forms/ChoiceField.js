@@ -4,13 +4,13 @@ import FieldFrame from './FieldFrame';
 import ChipGroup from '../ui/ChipGroup';
 
 /** Holds the `value` of one of a few `options`, shown as chips. */
-const ChoiceField = ({ name, label, hint, options, isLabelHidden = false }) => {
+const ChoiceField = ({ name, label, options, isLabelHidden = false }) => {
   const {
     field: { value, onChange },
   } = useController({ name });
 
   return (
-    <FieldFrame label={isLabelHidden ? null : label} hint={hint}>
+    <FieldFrame label={isLabelHidden ? null : label}>
       <ChipGroup label={label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );

@@ -8,17 +8,10 @@ import FieldFrame from './FieldFrame';
 import { formatLongDate, getToday, toDateString } from '../../utils/dates';
 import IconButton from '../ui/IconButton';
 
-const describeDate = (date) => `${date === getToday() ? 'Today, ' : ''}${formatLongDate(date)}`;
+const formatDate = (date) => `${date === getToday() ? 'Today, ' : ''}${formatLongDate(date)}`;
 
 /** Holds a YYYY-MM-DD date; with `isOptional`, also null. `onChange` follows the user's choice. */
-const DateField = ({
-  name,
-  label,
-  isOptional = false,
-  formatDate = describeDate,
-  validate,
-  onChange,
-}) => {
+const DateField = ({ name, label, isOptional = false, validate, onChange }) => {
   const {
     field: { value, onChange: setValue },
     fieldState: { error },

@@ -4,8 +4,8 @@ import useScreenScrollProps from './useScreenScrollProps';
 import { SPACING } from '../../constants/layout';
 
 /** A screen's scrolling column of cards. Use GroupedList when the row count is unbounded. */
-const ScreenScrollView = ({ hasAddButton, children }) => (
-  <ScrollView {...useScreenScrollProps({ hasAddButton, gap: SPACING.md })}>{children}</ScrollView>
+const ScreenScrollView = ({ children }) => (
+  <ScrollView {...useScreenScrollProps({ gap: SPACING.md })}>{children}</ScrollView>
 );
 
 export default ScreenScrollView;
