@@ -1,13 +1,11 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
-import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { SCREEN_GUTTER, SPACING } from '../../constants/layout';
+import { SYNC_APPEARANCES } from '../../constants/syncAppearances';
 import { useTheme } from '../../contexts/ThemeContext';
 import { selectSyncSummary } from '../../store/sync/syncSummary';
 import Icon from '../ui/Icon';
@@ -17,19 +15,11 @@ import Touchable from '../ui/Touchable';
 // Most changes are sent within this time, and a banner that flashed would shift the content.
 const SENDING_DELAY_MS = 2000;
 
-const WARNING_COLORS = { background: 'warningBackground', content: 'warningText' };
-const APPEARANCES = {
-  failed: { icon: faTriangleExclamation, background: 'dangerBackground', content: 'danger' },
-  offline: { icon: faCloudArrowUp, ...WARNING_COLORS },
-  sending: { icon: faCloudArrowUp, ...WARNING_COLORS },
-  receiving: { icon: faCloudArrowDown, ...WARNING_COLORS },
-};
-
 const DelayedBanner = ({ status, message }) => {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const [hasDelayElapsed, setHasDelayElapsed] = useState(status !== 'sending');
-  const { icon, background, content } = APPEARANCES[status];
+  const { icon, color, backgroundColor } = SYNC_APPEARANCES[status];
 
   useEffect(() => {
     const timer = setTimeout(() => setHasDelayElapsed(true), SENDING_DELAY_MS);
@@ -41,14 +31,14 @@ const DelayedBanner = ({ status, message }) => {
   return (
     <Touchable
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, { backgroundColor: colors[backgroundColor] }]}
       onPress={() => navigation.navigate('SyncStatus')}
     >
-      <Icon icon={icon} size={16} color={content} />
-      <Text variant="captionStrong" color={content} style={styles.message}>
+      <Icon icon={icon} size={16} color={color} />
+      <Text variant="captionStrong" color={color} style={styles.message}>
         {message}
       </Text>
-      <Icon icon={faChevronRight} size={12} color={content} />
+      <Icon icon={faChevronRight} size={12} color={color} />
     </Touchable>
   );
 };

@@ -1,12 +1,9 @@
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
-import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { SPACING } from '../../constants/layout';
+import { SYNC_APPEARANCES } from '../../constants/syncAppearances';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { selectSyncState } from '../../store/sync/syncSlice';
 import { selectSyncSummary } from '../../store/sync/syncSummary';
@@ -18,15 +15,6 @@ import IconCircle from '../ui/IconCircle';
 import ProgressBar from '../ui/ProgressBar';
 import Text from '../ui/Text';
 
-const WARNING_COLORS = { color: 'warningText', backgroundColor: 'warningBackground' };
-const ICON_PROPS_BY_STATUS = {
-  failed: { icon: faTriangleExclamation, color: 'danger', backgroundColor: 'dangerBackground' },
-  offline: { icon: faCloudArrowUp, ...WARNING_COLORS },
-  sending: { icon: faCloudArrowUp, ...WARNING_COLORS },
-  receiving: { icon: faCloudArrowDown, ...WARNING_COLORS },
-  synced: { icon: faCheck, color: 'faster' },
-};
-
 /** `actions` replace the "Sync now" button. */
 const SyncSummaryCard = ({ actions }) => {
   const dispatch = useDispatch();
@@ -37,7 +25,7 @@ const SyncSummaryCard = ({ actions }) => {
 
   return (
     <Card style={styles.card}>
-      <IconCircle size={56} {...ICON_PROPS_BY_STATUS[status]} />
+      <IconCircle size={56} {...SYNC_APPEARANCES[status]} />
       <View style={styles.text}>
         <Text role="heading" aria-live="polite" variant="figure" align="center">
           {message.replaceAll(' · ', '\n')}
