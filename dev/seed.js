@@ -4,7 +4,7 @@ import { DEMO_SEASON, insertSeasons } from './demoData/insertSeasons';
 
 const connection = { baseUrl: `http://${process.env.API_HOST ?? '127.0.0.1'}:8000` };
 
-const ADVICE_BY_ERROR_CODE = {
+const MESSAGES_BY_ERROR_CODE = {
   unreachable: `No API at ${connection.baseUrl}. Start "npm run dev" first.`,
   email_taken: 'The test logins already exist. They are listed in dev/README.md.',
 };
@@ -30,6 +30,6 @@ const seedDatabase = async () => {
 };
 
 seedDatabase().catch((error) => {
-  console.error(ADVICE_BY_ERROR_CODE[error.code] ?? error);
+  console.error(MESSAGES_BY_ERROR_CODE[error.code] ?? error);
   process.exitCode = 1;
 });

@@ -34,8 +34,8 @@ const isReplacedBy = ({ table, op, payload }, laterChange) => {
 const listDeletedIds = (changes) => {
   const ids = changes.filter(({ op }) => op === 'delete').map(({ payload }) => payload.id);
   const childChanges = changes.filter(({ table, payload }) => {
-    const { link } = MODEL_TABLES[table];
-    return link?.isParent && ids.includes(payload[link.field]);
+    const { foreignKey } = MODEL_TABLES[table];
+    return foreignKey?.isParent && ids.includes(payload[foreignKey.field]);
   });
   return ids.concat(childChanges.map(({ payload }) => payload.id));
 };

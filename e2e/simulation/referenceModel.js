@@ -4,12 +4,15 @@ export const MODEL_TABLES = {
   cars: { editableFields: ['name', 'make'] },
   maintenanceLogs: {
     editableFields: ['title', 'notes'],
-    link: { field: 'carId', table: 'cars', isParent: true },
+    foreignKey: { field: 'carId', table: 'cars', isParent: true },
   },
-  timingSessions: { editableFields: ['label', 'notes'], link: { field: 'carId', table: 'cars' } },
+  timingSessions: {
+    editableFields: ['label', 'notes'],
+    foreignKey: { field: 'carId', table: 'cars' },
+  },
   laps: {
     editableFields: ['ms'],
-    link: { field: 'sessionId', table: 'timingSessions', isParent: true },
+    foreignKey: { field: 'sessionId', table: 'timingSessions', isParent: true },
   },
   clubTasks: {
     editableFields: ['title'],
@@ -25,8 +28,8 @@ export const MODEL_TABLES = {
 
 /** Reduces a record to the fields that the model tracks. */
 export const projectRecord = (table, record) => {
-  const { editableFields, link } = MODEL_TABLES[table];
-  const fields = link ? [...editableFields, link.field] : editableFields;
+  const { editableFields, foreignKey } = MODEL_TABLES[table];
+  const fields = foreignKey ? [...editableFields, foreignKey.field] : editableFields;
   return Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
 };
 
@@ -38,12 +41,12 @@ export const createReferenceModel = () => {
 
   const insertRow = ({ table, payload }, userId, nowMs) => {
     if (rowsById.has(payload.id)) return 'applied';
-    const { link } = MODEL_TABLES[table];
+    const { foreignKey } = MODEL_TABLES[table];
     const values = projectRecord(table, payload);
-    const targetId = link && values[link.field];
+    const targetId = foreignKey && values[foreignKey.field];
     if (targetId && !rowsById.has(targetId)) {
-      if (link.isParent || !deletedIds.has(targetId)) return 'rejected';
-      values[link.field] = null;
+      if (foreignKey.isParent || !deletedIds.has(targetId)) return 'rejected';
+      values[foreignKey.field] = null;
     }
     const timeMs = Math.min(Date.parse(payload.updatedAt), nowMs);
     const fieldTimes = Object.fromEntries(Object.keys(values).map((field) => [field, timeMs]));
@@ -72,10 +75,10 @@ export const createReferenceModel = () => {
     rowsById.delete(deletedId);
     deletedIds.add(deletedId);
     for (const [id, { table, values }] of rowsById) {
-      const { link } = MODEL_TABLES[table];
-      if (values[link?.field] !== deletedId) continue;
-      if (link.isParent) deleteRow(id);
-      else values[link.field] = null;
+      const { foreignKey } = MODEL_TABLES[table];
+      if (values[foreignKey?.field] !== deletedId) continue;
+      if (foreignKey.isParent) deleteRow(id);
+      else values[foreignKey.field] = null;
     }
     return 'applied';
   };

@@ -27,11 +27,11 @@ const pickRecord = ({ random, createdIds }, { app }, table) =>
   );
 
 const buildRandomInsert = (run, phone, table) => {
-  const { link, writers } = MODEL_TABLES[table];
-  const target = link && pickRecord(run, phone, link.table);
-  if (link?.isParent && !target) return buildRandomInsert(run, phone, link.table);
+  const { foreignKey, writers } = MODEL_TABLES[table];
+  const target = foreignKey && pickRecord(run, phone, foreignKey.table);
+  if (foreignKey?.isParent && !target) return buildRandomInsert(run, phone, foreignKey.table);
   const record = buildRecord(table, {
-    ...(target && { [link.field]: target.id }),
+    ...(target && { [foreignKey.field]: target.id }),
     ...(writers && { clubId: run.clubId }),
   });
   run.createdIds.push(record.id);

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useShowToast } from '../contexts/ToastContext';
 import { selectClubs } from '../store/club/clubSelectors';
 
-/** Says so when a club disappears, whether the user left it or an admin removed them. */
+/** Shows a toast when a club leaves the store, whether the user left or was removed. */
 const useClubExitToast = () => {
   const showToast = useShowToast();
   const clubs = useSelector(selectClubs);

@@ -46,10 +46,10 @@ const startSyncLoop = async (context, localFileNames) => {
 
 /** Runs persistence and the sync loop for the signed-in user. */
 export const createUserSession = ({ getStore, services }) => {
-  let active = null;
+  let activeSession = null;
 
   const close = async ({ shouldEraseData }) => {
-    const { context, abortController } = active;
+    const { context, abortController } = activeSession;
     await context.persistence.flush();
     abortController.abort();
     // Waits for a write that started before the abort.
@@ -80,15 +80,15 @@ export const createUserSession = ({ getStore, services }) => {
       await close({ shouldEraseData: false });
       context.store.dispatch(startupFailed());
     });
-    active = { context, abortController, pendingSyncLoop };
+    activeSession = { context, abortController, pendingSyncLoop };
   };
 
   return {
     open,
     close,
     /** Aborts when the user signs out. */
-    getSignal: () => active.context.signal,
-    syncNow: async () => (await active.pendingSyncLoop)?.syncNow(),
-    discardUnreadableChanges: () => active.context.persistence.discardUnreadableChanges(),
+    getSignal: () => activeSession.context.signal,
+    syncNow: async () => (await activeSession.pendingSyncLoop)?.syncNow(),
+    discardUnreadableChanges: () => activeSession.context.persistence.discardUnreadableChanges(),
   };
 };

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-/** `exclusions` maps a lap's position to the user's choice. */
+/** `exclusions` maps a lap's index to its `excluded` value. */
 export const buildLaps = (lapTimesMs, exclusions = {}) =>
   lapTimesMs.map((ms, index) => ({
     id: `lap-${index}`,

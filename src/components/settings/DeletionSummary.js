@@ -5,7 +5,7 @@ import { faUsersSlash } from '@fortawesome/free-solid-svg-icons/faUsersSlash';
 import ExplanationRow from './ExplanationRow';
 import RowGroup from '../cards/RowGroup';
 
-/** What deleting an account removes and what it leaves. `deletedClubs` go with the account. */
+/** Lists the data that account deletion removes, including `deletedClubs`, and the data it keeps. */
 const DeletionSummary = ({ deletedClubs = [] }) => (
   <RowGroup>
     <ExplanationRow

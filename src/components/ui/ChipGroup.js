@@ -23,7 +23,7 @@ const ChipGroup = ({
   const scrollViewRef = useRef(null);
   const { width: windowWidth } = useWindowDimensions();
 
-  const revealChip = ({ nativeEvent: { layout } }) => {
+  const scrollToChip = ({ nativeEvent: { layout } }) => {
     const overflow = layout.x + layout.width + SCREEN_GUTTER - windowWidth;
     if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow, animated: false });
   };
@@ -42,7 +42,7 @@ const ChipGroup = ({
           label={option.label}
           variant={option.value === value ? variants.selected : variants.unselected}
           isPill
-          onLayout={option.value === value ? revealChip : undefined}
+          onLayout={option.value === value ? scrollToChip : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -3,7 +3,7 @@ import { addRefusedToken, eraseDeletedAccounts, removeRefusedToken } from './ref
 
 const DEVICE_ID_KEY = 'rostrum:v1:deviceId';
 
-/** A step can fail, such as unregistering without a signal, so each signed-out start repeats them. */
+/** A step can fail, such as unregistering while offline, so each signed-out start repeats them. */
 const resetDeviceServices = ({ notifications, push, sharing }) =>
   Promise.allSettled([notifications.cancelAll(), push.unregister(), sharing.clearCache()]);
 
@@ -76,7 +76,7 @@ const endSession =
 
     let outcome = { errorCode, email: shouldEraseData ? null : selectUser(getState()).email };
     try {
-      // The credentials go last: after an interruption they let the next start finish a deletion.
+      // The credentials are cleared last: after an interruption they let the next start finish a deletion.
       await userSession.close({ shouldEraseData }).finally(api.clearCredentials);
       if (!shouldEraseData) await addRefusedToken(api, credentials);
     } catch {
