@@ -3,7 +3,7 @@ import { requireNativeModule } from 'expo';
 import haptics from '../../src/services/haptics';
 
 jest.mock('expo-modules-core', () =>
-  require('../support/expoModulesCore').mockNativeModules({
+  require('../support/nativeModules').mockNativeModules({
     ExpoHaptics: {
       impactAsync: jest.fn(),
       selectionAsync: jest.fn(),

@@ -3,7 +3,7 @@ import { requireNativeModule } from 'expo';
 import keepAwake from '../../src/services/keepAwake';
 
 jest.mock('expo-modules-core', () =>
-  require('../support/expoModulesCore').mockNativeModules({
+  require('../support/nativeModules').mockNativeModules({
     ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   }),
 );

@@ -4,15 +4,11 @@ import { requireNativeModule } from 'expo';
 
 import printing from '../../src/services/printing';
 
-// The library's JavaScript runs over this native module.
-jest.mock('expo-modules-core', () => {
-  const modulesCore = jest.requireActual('expo-modules-core');
-  const modules = { ExpoPrint: { print: jest.fn() } };
-  return {
-    ...modulesCore,
-    requireNativeModule: (name) => modules[name] ?? modulesCore.requireNativeModule(name),
-  };
-});
+jest.mock('expo-modules-core', () =>
+  require('../support/nativeModules').mockNativeModules({
+    ExpoPrint: { print: jest.fn() },
+  }),
+);
 
 const nativeModule = requireNativeModule('ExpoPrint');
 

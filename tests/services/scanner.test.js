@@ -5,17 +5,11 @@ import { requireNativeModule } from 'expo';
 
 import scanner from '../../src/services/scanner';
 
-// The library's JavaScript runs over this native module.
-jest.mock('expo-modules-core', () => {
-  const modulesCore = jest.requireActual('expo-modules-core');
-  const modules = {
+jest.mock('expo-modules-core', () =>
+  require('../support/nativeModules').mockNativeModules({
     ExpoCamera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
-  };
-  return {
-    ...modulesCore,
-    requireNativeModule: (name) => modules[name] ?? modulesCore.requireNativeModule(name),
-  };
-});
+  }),
+);
 
 const nativeModule = requireNativeModule('ExpoCamera');
 

@@ -6,20 +6,16 @@ import secureStore from '../../src/services/secureStore';
 const mockValues = new Map();
 const mockWriteValue = jest.fn(async (value, key) => mockValues.set(key, value));
 
-jest.mock('expo-modules-core', () => {
-  const modulesCore = jest.requireActual('expo-modules-core');
-  const nativeModule = {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-    getValueWithKeyAsync: async (key) => mockValues.get(key) ?? null,
-    setValueWithKeyAsync: (...args) => mockWriteValue(...args),
-    deleteValueWithKeyAsync: async (key) => mockValues.delete(key),
-  };
-  return {
-    ...modulesCore,
-    requireNativeModule: (name) =>
-      name === 'ExpoSecureStore' ? nativeModule : modulesCore.requireNativeModule(name),
-  };
-});
+jest.mock('expo-modules-core', () =>
+  require('../support/nativeModules').mockNativeModules({
+    ExpoSecureStore: {
+      AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+      getValueWithKeyAsync: async (key) => mockValues.get(key) ?? null,
+      setValueWithKeyAsync: (...args) => mockWriteValue(...args),
+      deleteValueWithKeyAsync: async (key) => mockValues.delete(key),
+    },
+  }),
+);
 
 beforeEach(() => mockValues.clear());
 

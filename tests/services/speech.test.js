@@ -3,7 +3,7 @@ import { requireNativeModule } from 'expo';
 import speech from '../../src/services/speech';
 
 jest.mock('expo-modules-core', () =>
-  require('../support/expoModulesCore').mockNativeModules({
+  require('../support/nativeModules').mockNativeModules({
     ExpoSpeech: {
       speak: jest.fn(),
       stop: jest.fn(),
