@@ -7,11 +7,12 @@ const loadApiUrl = ({ url, isDevelopment }) => {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a release accepts an https address and drops its trailing slash', () => {
-  const apiUrl = loadApiUrl({ url: 'https://api.example.com/', isDevelopment: false });
-
-  expect(apiUrl).toBe('https://api.example.com');
-});
+test.each(['https://api.example.com', 'https://api.example.com/'])(
+  'a release reads "%s" as an address without a trailing slash',
+  (url) => {
+    expect(loadApiUrl({ url, isDevelopment: false })).toBe('https://api.example.com');
+  },
+);
 
 test.each(['http://api.example.com', 'http://localhost:8000', 'api.example.com', ''])(
   'a release refuses "%s"',

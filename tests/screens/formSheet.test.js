@@ -9,23 +9,40 @@ const openCarForm = async () => {
   return app;
 };
 
-test('saves trimmed text, and null for an empty field', async () => {
+test('saves trimmed text', async () => {
   const { account } = await openCarForm();
-  await fillField('Name', '  Buggy 8 ');
 
+  await fillField('Name', '  Buggy 8 ');
   await pressButton('Save');
 
-  expect(await account.pullRecords('cars')).toMatchObject([{ name: 'Buggy 8', make: null }]);
+  expect(await account.pullRecords('cars')).toMatchObject([{ name: 'Buggy 8' }]);
 });
 
-test('shows an error beside an invalid field and keeps the other input', async () => {
+test('saves null for a blank field', async () => {
+  const { account } = await openCarForm();
+  await fillField('Name', 'Buggy 8');
+
+  await fillField('Make and model', '  ');
+  await pressButton('Save');
+
+  expect(await account.pullRecords('cars')).toMatchObject([{ make: null }]);
+});
+
+test('shows an error beside an invalid field', async () => {
   await openCarForm();
   await fillField('Name', 'x'.repeat(61));
-  await fillField('Make and model', 'Kyosho MP10');
 
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Use at most 60 characters.');
+});
+
+test('keeps the input when another field is invalid', async () => {
+  await openCarForm();
+  await fillField('Make and model', 'Kyosho MP10');
+
+  await pressButton('Save');
+
   expect(screen.getByLabelText('Make and model')).toHaveDisplayValue('Kyosho MP10');
 });
 

@@ -45,14 +45,19 @@ test('refers to the file by URI in an upload', async () => {
   expect((await fileStore.getUploadPart(FILE_NAME)).uri).toBe('file:///mock/document/user/files/1');
 });
 
-test.each([
+describe.each([
   ['deleteFile', FILE_NAME],
   ['deleteDirectory', 'user'],
-])('%s removes the file, and is idempotent', async (functionName, name) => {
-  await fileStore.writeBytes(FILE_NAME, Uint8Array.of(1));
+])('%s', (functionName, name) => {
+  test('removes the file', async () => {
+    await fileStore.writeBytes(FILE_NAME, Uint8Array.of(1));
 
-  await fileStore[functionName](name);
-  await fileStore[functionName](name);
+    await fileStore[functionName](name);
 
-  expect(await fileStore.getUri(FILE_NAME)).toBeNull();
+    expect(await fileStore.getUri(FILE_NAME)).toBeNull();
+  });
+
+  test('accepts a name that does not exist', async () => {
+    await expect(fileStore[functionName](name)).resolves.toBeUndefined();
+  });
 });
