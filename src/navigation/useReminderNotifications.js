@@ -39,7 +39,7 @@ const useTapNavigation = () => {
   });
 };
 
-/** Reconciles the device's notifications with the reminders, and opens the screen of a tapped one. */
+/** Reconciles the device's notifications with the reminders, and navigates on a tap. */
 const useReminderNotifications = () => {
   useReconciliation();
   useTapNavigation();

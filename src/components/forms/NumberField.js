@@ -2,7 +2,7 @@ import ParsedField from './ParsedField';
 import { formatNumberInput, parseNumberInput } from '../../domain/fieldInput';
 
 /** Holds an integer within `limits` (`{minimum, maximum}`), or null. */
-const NumberField = ({ limits = {}, ...fieldProps }) => (
+const NumberField = ({ limits, ...fieldProps }) => (
   <ParsedField
     inputMode="numeric"
     parseText={(text) => parseNumberInput(text, limits)}

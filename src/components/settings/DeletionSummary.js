@@ -5,7 +5,7 @@ import { faUsersSlash } from '@fortawesome/free-solid-svg-icons/faUsersSlash';
 import ExplanationRow from './ExplanationRow';
 import RowGroup from '../cards/RowGroup';
 
-/** Lists the data that account deletion removes, including `deletedClubs`, and the data it keeps. */
+/** Lists what account deletion removes, including `deletedClubs`, and what it keeps. */
 const DeletionSummary = ({ deletedClubs = [] }) => (
   <RowGroup>
     <ExplanationRow

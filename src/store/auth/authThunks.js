@@ -76,7 +76,7 @@ const endSession =
 
     let outcome = { errorCode, email: shouldEraseData ? null : selectUser(getState()).email };
     try {
-      // The credentials are cleared last: after an interruption they let the next start finish a deletion.
+      // The credentials are cleared last, so that the next start finishes an interrupted deletion.
       await userSession.close({ shouldEraseData }).finally(api.clearCredentials);
       if (!shouldEraseData) await addRefusedToken(api, credentials);
     } catch {
