@@ -3,7 +3,7 @@ import { addRefusedToken, eraseDeletedAccounts, removeRefusedToken } from './ref
 
 const DEVICE_ID_KEY = 'rostrum:v1:deviceId';
 
-/** A step can fail, such as unregistering without a signal, so each signed-out start repeats them. */
+/** A step can fail, such as unregistering while offline, so each signed-out start repeats them. */
 const resetDeviceServices = ({ notifications, push, sharing }) =>
   Promise.allSettled([notifications.cancelAll(), push.unregister(), sharing.clearCache()]);
 
@@ -38,6 +38,9 @@ const authenticate =
   async (dispatch, _, { api, storage, system, userSession }) => {
     /** @type {import('../../services/apiTypes').components['schemas']['SignInResponse']} */
     const { user, ...tokens } = await api.sendPublicRequest({ method: 'post', url, data });
+    // While this request was in flight, another screen's request signed a user in.
+    if (api.getCredentials()) return;
+
     const deviceId = (await storage.getItem(DEVICE_ID_KEY)) ?? system.createId();
     await storage.setItem(DEVICE_ID_KEY, deviceId);
     await removeRefusedToken(api, user.id);
@@ -73,7 +76,7 @@ const endSession =
 
     let outcome = { errorCode, email: shouldEraseData ? null : selectUser(getState()).email };
     try {
-      // The credentials go last: after an interruption they let the next start finish a deletion.
+      // The credentials are cleared last, so that the next start finishes an interrupted deletion.
       await userSession.close({ shouldEraseData }).finally(api.clearCredentials);
       if (!shouldEraseData) await addRefusedToken(api, credentials);
     } catch {
