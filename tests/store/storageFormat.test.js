@@ -2,6 +2,7 @@
 import { selectLatestMessages } from '../../src/store/club/chatSelectors';
 import { selectRecord } from '../../src/store/records/recordSelectors';
 import { selectSessionLaps } from '../../src/store/sessionSelectors';
+import { selectRecording } from '../../src/store/timer/timerSelectors';
 import { createAccountWithDevice } from '../support/testDevice';
 
 const CLUB_ID = '0c1b0000-0000-4000-8000-000000000001';
@@ -15,6 +16,14 @@ const MESSAGE_FIELDS = { ...TIMES, clubId: CLUB_ID, photoPath: null, sentAt: INS
 const PENDING = { status: 'pending', attempts: 0 };
 
 const VALUES_BY_KEY = {
+  values: {
+    timerRecording: {
+      sessionId: SESSION_ID,
+      fuelIntervalSeconds: 420,
+      restarts: [],
+      pendingTapTimesMs: [],
+    },
+  },
   'records:laps:a': [
     { ...TIMES, id: LAP_ID, sessionId: SESSION_ID, index: 0, ms: 20_000, excluded: null },
   ],
@@ -75,4 +84,13 @@ test('finds a stored unsent message by its id', async () => {
   const state = await loadStoredState();
 
   expect(selectRecord(state, 'messages', UNSENT_MESSAGE_ID).text).toBe('On my way.');
+});
+
+test('adds the later fields to a stored timer recording', async () => {
+  const state = await loadStoredState();
+
+  expect(selectRecording(state, SESSION_ID)).toMatchObject({
+    fuelIntervalSeconds: 420,
+    typedLapIds: [],
+  });
 });

@@ -1,9 +1,15 @@
 import { buildRecord } from '../../dev/recordFactory';
 import { deviceValuesChanged } from '../../src/store/deviceValuesSlice';
-import { updateRecord } from '../../src/store/records/recordThunks';
+import { insertRecord, updateRecord } from '../../src/store/records/recordThunks';
 import { syncStateChanged } from '../../src/store/sync/syncSlice';
 import { selectRecordingSession, selectRun } from '../../src/store/timer/timerSelectors';
-import { applyPendingTaps, recordTap, startRun } from '../../src/store/timer/timerThunks';
+import {
+  applyPendingTaps,
+  recordTap,
+  registerTypedLaps,
+  startRun,
+  undoLastTap,
+} from '../../src/store/timer/timerThunks';
 import { createAccountWithDevice } from '../support/testDevice';
 import { getLapTimes, START_TIME_MS } from '../support/timerRun';
 
@@ -49,6 +55,19 @@ test("a session keeps the setup's values as they were at its start", async () =>
   device.dispatch(updateRecord('setups', setup, { values: { frontRideHeightMm: 28 } }));
 
   expect(device.getRecords('timingSessions')[0].setupValues).toEqual({ frontRideHeightMm: 26 });
+});
+
+test('undoing a typed lap after a restart leaves the running lap as it was', async () => {
+  const { device, sessionId } = await startPractice();
+  const previousRun = selectRun(device.getState(), sessionId);
+  device.dispatch(insertRecord('laps', { sessionId, index: 0, ms: 21_500 }));
+  device.dispatch(registerTypedLaps(previousRun));
+  const restartedDevice = await device.restartOffline();
+
+  restartedDevice.dispatch(undoLastTap(sessionId));
+  restartedDevice.dispatch(recordTap(sessionId, START_TIME_MS + 5000));
+
+  expect(readLapTimes(restartedDevice, sessionId)).toEqual([5000]);
 });
 
 test('a lap that spans a restart is timed from the tap before the restart', async () => {

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import RunResultCard from './RunResultCard';
 import RunResultSheet from './RunResultSheet';
 import { deleteRecord } from '../../store/records/recordThunks';
+import { withReminderCorrections } from '../../store/reminders/withReminderCorrections';
 import Header from '../layout/Header';
 import Screen from '../layout/Screen';
 import ScreenScrollView from '../layout/ScreenScrollView';
@@ -19,7 +20,7 @@ const FinishedTimer = ({ run, isRecordingDevice, onOpenAnalysis }) => {
 
   const discardSession = () => {
     navigation.goBack();
-    dispatch(deleteRecord('timingSessions', session));
+    dispatch(withReminderCorrections(deleteRecord('timingSessions', session)));
   };
 
   return (

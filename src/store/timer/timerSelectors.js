@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { greatest } from 'd3-array';
 
 import { selectAuth } from '../auth/authSlice';
@@ -8,7 +8,17 @@ import { selectSessionLaps } from '../sessionSelectors';
 
 export const RECORDING_KEY = 'timerRecording';
 
-const INITIAL_RECORDING = { fuelIntervalSeconds: null, restarts: [], pendingTapTimesMs: [] };
+const INITIAL_RECORDING = {
+  fuelIntervalSeconds: null,
+  restarts: [],
+  pendingTapTimesMs: [],
+  typedLapIds: [],
+};
+
+const addRecordingDefaults = weakMapMemoize((recording) => ({
+  ...INITIAL_RECORDING,
+  ...recording,
+}));
 
 /** Events and quick practice keep separate choices, so a practice never inherits a grid start. */
 export const getLastOptionsKey = (event) => (event ? 'eventTimerOptions' : 'practiceTimerOptions');
@@ -31,7 +41,7 @@ export const selectRunningSession = (state) =>
 /** Selects the part of a session's state that stays on the recording device. */
 export const selectRecording = (state, sessionId) => {
   const recording = selectDeviceValue(state, RECORDING_KEY);
-  return recording?.sessionId === sessionId ? recording : INITIAL_RECORDING;
+  return recording?.sessionId === sessionId ? addRecordingDefaults(recording) : INITIAL_RECORDING;
 };
 
 /** Selects the `Run` that the timer's rules take. */

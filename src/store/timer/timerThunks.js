@@ -126,6 +126,24 @@ export const recordTap =
     return outcome;
   };
 
+/** Moves the session's start so that the running lap starts when it did in `previousRun`. */
+const restoreLapStart = (previousRun) => (dispatch, getState) => {
+  const run = selectRun(getState(), previousRun.session.id);
+  const fields = buildShiftedStart(run.session, getLapStartMs(previousRun) - getLapStartMs(run));
+  dispatch(updateRecord('timingSessions', run.session, fields));
+};
+
+/** Keeps the laps that were added by hand since `previousRun` from changing the running lap. */
+export const registerTypedLaps = (previousRun) => (dispatch, getState) => {
+  const sessionId = previousRun.session.id;
+  const { typedLapIds } = selectRecording(getState(), sessionId);
+  const newLaps = selectRun(getState(), sessionId).laps.slice(previousRun.laps.length);
+  dispatch(
+    updateRecording(sessionId, { typedLapIds: typedLapIds.concat(newLaps.map(({ id }) => id)) }),
+  );
+  dispatch(restoreLapStart(previousRun));
+};
+
 /** It is announced, because a thumb that aims for the lap button can hit Undo unnoticed. */
 export const undoLastTap =
   (sessionId) =>
@@ -134,16 +152,11 @@ export const undoLastTap =
     const change = evaluateUndo(run);
     if (!change) return;
     dispatch(saveRunChange(run.session, change));
+    const { typedLapIds } = selectRecording(getState(), sessionId);
+    if (typedLapIds.includes(change.removedLap?.id)) dispatch(restoreLapStart(run));
     haptics.playSelection();
     dispatch(announceText('Last tap removed'));
   };
-
-/** Moves the session's start so that laps added by hand leave the running lap as it was. */
-export const restoreLapStart = (sessionId, lapStartMs) => (dispatch, getState) => {
-  const run = selectRun(getState(), sessionId);
-  const fields = buildShiftedStart(run.session, lapStartMs - getLapStartMs(run));
-  dispatch(updateRecord('timingSessions', run.session, fields));
-};
 
 export const finishRun = (run) =>
   updateRecord('timingSessions', run.session, buildFinishFields(run));
