@@ -51,6 +51,8 @@ export const resolveSpacedCommas = (rows) => {
   const decimalPairCount = pairs.filter(([, { ms }]) => !isTypicalLap(ms, medianMs)).length;
   const hasDecimalComma = groups.some(([lap]) => lap.value.includes(','));
 
+  // "20, 21" alone is a list of two laps.
+  if (groups.length === 1 && decimalPairCount === 0) return rows;
   if (groupedRows.some(hasCommaBetweenGroups)) {
     // The 60 in "20, 60, 21" is a slow lap, whereas "20, 15, 19, 80" alternates like decimals.
     const mayHaveDecimals =

@@ -93,6 +93,10 @@ describe('a comma and a space between whole numbers', () => {
     expect(getLapTimes(text)).toEqual([[20000, 21000, 22000, 60000]]);
   });
 
+  test('separates two similar laps', () => {
+    expect(getLapTimes('20, 21')).toEqual([[20000, 21000]]);
+  });
+
   test('separates laps that alternate between slow and fast', () => {
     expect(getLapTimes('50, 33, 42, 31')).toEqual([[50000, 33000, 42000, 31000]]);
   });
