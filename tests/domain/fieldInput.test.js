@@ -1,4 +1,10 @@
-import { parseAmountInput, parseNumberInput, parseTextInput } from '../../src/domain/fieldInput';
+import {
+  formatNumberInput,
+  parseAmountInput,
+  parseNumberInput,
+  parseTextInput,
+} from '../../src/domain/fieldInput';
+import { mockNumberLocale } from '../support/locale';
 
 test.each([
   ['12,50', '12.50'],
@@ -37,4 +43,14 @@ test('refuses a fraction in a whole-number field', () => {
 
 test('counts an emoji as one character, as the server does', () => {
   expect(parseTextInput('🏁🏁', { maxLength: 2 })).toEqual({ value: '🏁🏁' });
+});
+
+describe.each(['de-DE', 'sv-SE', 'ar-EG', 'fa-IR', 'bn-BD'])('in the locale %s', (locale) => {
+  mockNumberLocale(locale);
+
+  test('a formatted number is parsed back', () => {
+    const text = formatNumberInput(-190.5);
+
+    expect(parseNumberInput(text, { decimalCount: 1, minimum: -200 })).toEqual({ value: -190.5 });
+  });
 });
