@@ -3,7 +3,11 @@ import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import useCurrentTime from './useCurrentTime';
-import { getReminderProgress, getReminderState } from '../domain/reminders/reminderState';
+import {
+  getReminderProgress,
+  getReminderState,
+  getReminderUrgency,
+} from '../domain/reminders/reminderState';
 import { selectReminderItems } from '../store/reminders/reminderSelectors';
 
 const addStatus = (item, nowMs) => {
@@ -12,6 +16,7 @@ const addStatus = (item, nowMs) => {
   return {
     ...item,
     state: getReminderState(reminder, context),
+    urgency: reminder.resolution ? 0 : getReminderUrgency(reminder, context),
     progress: reminder.resolution ? null : getReminderProgress(reminder, context),
   };
 };
@@ -28,7 +33,7 @@ const useReminderItems = () => {
     () =>
       sort(
         items.map((item) => addStatus(item, nowMs)),
-        ({ progress }) => -(progress?.fraction ?? 0),
+        ({ urgency }) => -urgency,
         ({ reminder }) => reminder.createdAt,
       ),
     [items, nowMs],

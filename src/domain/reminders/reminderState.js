@@ -1,5 +1,6 @@
 // A reminder stores only its resolution. Whether it has fired is derived from a `context`:
 // `{nowMs, runMinutes}`, the current time and the total run time of the reminder's car.
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { subDays } from 'date-fns/subDays';
 
@@ -7,6 +8,8 @@ import { formatShortDate, formatTime } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
 import { formatMinutes } from '../garage/runTime';
+
+const URGENCY_PERIOD_MS = 30 * millisecondsInDay;
 
 const isDateReached = ({ dueAt }, nowMs) => dueAt !== null && Date.parse(dueAt) <= nowMs;
 
@@ -57,6 +60,13 @@ export const getReminderProgress = (reminder, { nowMs, runMinutes }) =>
   reminder.dueRunMinutes === null || isDateReached(reminder, nowMs)
     ? getDateProgress(reminder, nowMs)
     : getRunTimeProgress(reminder, runMinutes);
+
+/** Returns a sort key that reaches 1 when due. A date counts as the end of a 30-day interval. */
+export const getReminderUrgency = ({ dueAt, ...reminder }, { nowMs, runMinutes }) =>
+  Math.max(
+    dueAt === null ? -Infinity : 1 - (Date.parse(dueAt) - nowMs) / URGENCY_PERIOD_MS,
+    reminder.dueRunMinutes === null ? -Infinity : getRunTimeProgress(reminder, runMinutes).fraction,
+  );
 
 /** Returns the repeat interval as "180 min" or "7 days", or null for a one-time reminder. */
 export const formatRepeatInterval = ({ repeatDays, repeatRunMinutes }) => {

@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 
-import { getReminderProgress, getReminderState } from '../../../src/domain/reminders/reminderState';
+import {
+  getReminderProgress,
+  getReminderState,
+  getReminderUrgency,
+} from '../../../src/domain/reminders/reminderState';
 import { buildStoredRecord, toInstant } from '../../support/storedRecord';
 
 const CONTEXT = { nowMs: Date.parse('2026-05-08T12:00'), runMinutes: 100 };
@@ -58,4 +62,17 @@ test('run-time progress is a fraction that is 1 exactly when the reminder has fi
   );
 
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test.each([
+  { createdAt: toInstant('2025-11-08T12:00'), dueAt: toInstant('2026-06-08T12:00') },
+  { startRunMinutes: 0, dueRunMinutes: 200 },
+])('a new reminder that is due tomorrow is more urgent than %j', (fields) => {
+  const newFields = {
+    createdAt: toInstant('2026-05-08T12:00'),
+    dueAt: toInstant('2026-05-09T12:00'),
+  };
+  const getUrgency = (reminderFields) => getReminderUrgency(buildReminder(reminderFields), CONTEXT);
+
+  expect(getUrgency(newFields)).toBeGreaterThan(getUrgency(fields));
 });
