@@ -1,6 +1,7 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { useNavigation } from '@react-navigation/native';
+import { isThisYear } from 'date-fns/isThisYear';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -20,6 +21,7 @@ const ANSWER_MARKS = {
 };
 
 const formatShortMonth = createDateFormatter({ month: 'short' });
+const formatYear = createDateFormatter({ year: 'numeric' });
 
 const ClubEventRow = ({ event, roster }) => {
   const navigation = useNavigation();
@@ -27,6 +29,7 @@ const ClubEventRow = ({ event, roster }) => {
   const rsvps = useRecordsByField('rsvps', 'clubEventId', event.id);
   const { ownRsvp, going } = summarizeAttendance(rsvps, roster);
   const mark = ANSWER_MARKS[ownRsvp?.answer];
+  const yearText = !isThisYear(event.startsAt) && formatYear(event.startsAt);
 
   return (
     <ListRow
@@ -39,7 +42,7 @@ const ClubEventRow = ({ event, roster }) => {
         </View>
       }
       title={event.title}
-      subtitle={joinDetails(formatEventTimes(event), event.place)}
+      subtitle={joinDetails(yearText, formatEventTimes(event), event.place)}
       trailing={
         <View style={styles.attendance}>
           {mark && <Icon icon={mark.icon} color={mark.color} />}
