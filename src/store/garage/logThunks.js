@@ -41,6 +41,8 @@ export const saveLog =
     const logId = dispatch(
       withReminderCorrections(saveRecord('maintenanceLogs', log, fields), skippedIds),
     );
+    if (trigger.type === 'none' && !reminder && !completedReminder) return;
+
     const nextLog = selectLog(getState(), logId);
     const runs = selectCarRuns(getState(), nextLog.carId);
     const runMinutes = sumRunMinutesThrough(runs, getRunSortKey(nextLog));
