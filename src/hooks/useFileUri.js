@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { loadFileUri } from '../store/localFiles';
 import { selectSyncState } from '../store/sync/syncSlice';
 
-/** Returns `{uri, errorCode, retry}` for a record's file. Both values are unset while it loads. */
+/** Returns `{uri, errorCode, retryLoad}` for a record's file. Both values are unset while it loads. */
 const useFileUri = (filePath) => {
   const dispatch = useDispatch();
   // A dependency, so that a failed download is repeated when the connection returns.
@@ -23,13 +23,13 @@ const useFileUri = (filePath) => {
     };
   }, [dispatch, filePath, isOffline, retryCount]);
 
-  const retry = () => {
+  const retryLoad = () => {
     setResult({});
     setRetryCount(retryCount + 1);
   };
 
   const { uri, errorCode } = result.filePath === filePath ? result : {};
-  return { uri, errorCode, retry };
+  return { uri, errorCode, retryLoad };
 };
 
 export default useFileUri;

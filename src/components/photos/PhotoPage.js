@@ -12,7 +12,7 @@ import ErrorView from '../ui/ErrorView';
 /** Fills its parent with the zoomable photo at `path`, or with the state of its download. */
 const PhotoPage = ({ path }) => {
   const { colors } = useTheme();
-  const { uri, errorCode, retry } = useFileUri(path);
+  const { uri, errorCode, retryLoad } = useFileUri(path);
   if (uri) return <ZoomableImage uri={uri} label="Photo" />;
 
   return (
@@ -22,7 +22,7 @@ const PhotoPage = ({ path }) => {
           <ErrorView
             title="This photo didn't load"
             message={getErrorMessage(errorCode)}
-            onRetry={retry}
+            onRetry={retryLoad}
           />
         </Card>
       ) : (

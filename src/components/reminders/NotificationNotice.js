@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../../contexts/ServicesContext';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
+import { updateUser } from '../../store/auth/accountThunks';
 import { selectUser } from '../../store/auth/authSlice';
-import { updateRecord } from '../../store/records/recordThunks';
 import Notice from '../ui/Notice';
 
 /** Says why reminders do not notify on this device, and offers the remedy. */
@@ -15,8 +15,7 @@ const NotificationNotice = () => {
   const { status, requestPermission } = useNotificationPermission();
 
   if (!user.reminderNotifications) {
-    const enableNotifications = () =>
-      dispatch(updateRecord('users', user, { reminderNotifications: true }));
+    const enableNotifications = () => dispatch(updateUser({ reminderNotifications: true }));
     return (
       <Notice
         tone="info"

@@ -59,6 +59,7 @@ export const createPartitionedCollection = ({ storage, keyPrefix, partitionSize,
       dirtyPartitions.add(partition);
     },
 
+    /** The id keeps its partition, so that an interrupted write never stores an item twice. */
     removeItem: (id) => {
       const partition = partitionsByItemId.get(id);
       if (partition?.items.delete(id)) dirtyPartitions.add(partition);

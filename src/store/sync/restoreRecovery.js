@@ -7,7 +7,7 @@ import {
   listFilePaths,
   resetChangeStatus,
 } from '../records/queuedChanges';
-import { getParentId, listRecords } from '../records/recordTables';
+import { getParentId, indexById, listRecords } from '../records/recordTables';
 
 const buildRecoveryChanges = ({ table, record, serverRecord, createId }) => {
   const serverFilePaths = listFilePaths(table, serverRecord ?? {});
@@ -31,7 +31,7 @@ export const planRecovery = ({ cachedTables, serverTables, queue, createId }) =>
   // The queue is pushed before the pull, so its records look newer on the server than they are.
   const queuedRecordIds = new Set(queue.map(({ payload }) => payload.id));
   for (const table of TABLE_NAMES) {
-    const serverRecords = new Map(listRecords(serverTables, table).map((item) => [item.id, item]));
+    const serverRecords = indexById(listRecords(serverTables, table));
     for (const record of listRecords(cachedTables, table)) {
       const serverRecord = serverRecords.get(record.id);
       if (!serverRecord) {

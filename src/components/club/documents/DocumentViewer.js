@@ -26,7 +26,7 @@ const DocumentViewer = ({ document, file }) => {
 
   const handleRetry = () => {
     setIsUnreadable(false);
-    file.retry();
+    file.retryLoad();
   };
 
   if (isUnreadable || file.errorCode) {
