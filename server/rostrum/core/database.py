@@ -34,6 +34,8 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=10,
         max_overflow=0,
         pool_pre_ping=True,
+        # The last used connection is the likeliest to have a statement prepared.
+        pool_use_lifo=True,
         # Statement parameters hold user data and must stay out of error logs.
         hide_parameters=True,
     )
