@@ -9,6 +9,7 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Engine,
+    Select,
     Uuid,
     any_,
     bindparam,
@@ -19,6 +20,8 @@ from sqlalchemy import (
 )
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.pool import ConnectionPoolEntry
+
+Query = Select[*tuple[Any, ...]]
 
 
 def add_connection_settings(engine: Engine, **settings: str) -> None:

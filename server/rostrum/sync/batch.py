@@ -5,19 +5,20 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, delete
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from rostrum.core.bulk_writes import insert_rows, update_rows
 from rostrum.core.clock import get_current_time
-from rostrum.core.database import bind_ids, match_any_id
+from rostrum.core.database import Query, bind_ids, match_any_id
+from rostrum.core.query_pipeline import SendQuery, open_pipeline
 from rostrum.live.events import publish_record_changes
 from rostrum.sync.batch_queries import (
     LOCK_SCOPES_QUERY,
     SET_VERSION_STATEMENT,
     TOMBSTONES,
+    TOMBSTONES_QUERY,
     build_filter_query,
-    build_rows_and_tombstones_query,
     build_rows_query,
 )
 from rostrum.sync.declarations import Row, SyncedTable
@@ -49,26 +50,27 @@ class RecordBatch:
     def has_scope(self, scope_id: str) -> bool:
         return scope_id in self._versions
 
-    def load_rows(self, table: SyncedTable, record_ids: Iterable[UUID]) -> None:
+    def load_rows(self, send_query: SendQuery, table: SyncedTable, record_ids: set[UUID]) -> None:
         """Fetch the rows and tombstones of `record_ids`, so that `get_row` needs no query."""
-        missing_ids = set(record_ids).difference(self._rows[table])
+        missing_ids = record_ids.difference(self._rows[table])
         if not missing_ids:
             return
-        query = build_rows_and_tombstones_query(table)
-        for row in self._fetch_rows(query, bind_ids(missing_ids)):
-            scope_id, deleted_id = row.pop("tombstone_scope_id"), row.pop("tombstone_record_id")
-            if deleted_id:
-                self._tombstone_keys.add((scope_id, table.name, deleted_id))
-            else:
-                self._cache_row(table, row)
-        self._rows[table].update(dict.fromkeys(missing_ids - self._stored_ids[table]))
+
+        def cache_rows(rows: list[Row]) -> None:
+            self._cache_rows(table, rows)
+            self._rows[table].update(dict.fromkeys(missing_ids - self._stored_ids[table]))
+
+        parameters = bind_ids(missing_ids)
+        send_query(build_rows_query(table, "id"), parameters, cache_rows)
+        send_query(TOMBSTONES_QUERY, parameters, self._cache_tombstones)
 
     def get_row(self, table: SyncedTable, record_id: UUID) -> Row | None:
         """Return the row with `record_id`, whichever scope it is in."""
         try:
             return self._rows[table][record_id]
         except KeyError:
-            self.load_rows(table, [record_id])
+            with open_pipeline(self.session) as send_query:
+                self.load_rows(send_query, table, {record_id})
             return self._rows[table][record_id]
 
     def has_tombstone(self, table: SyncedTable, scope_id: str, record_id: UUID) -> bool:
@@ -76,8 +78,7 @@ class RecordBatch:
         return (scope_id, table.name, record_id) in self._tombstone_keys
 
     def find_rows(self, table: SyncedTable, **column_values: Any) -> list[Row]:
-        for row in self._fetch_rows(build_filter_query(table, *column_values), column_values):
-            self._cache_row(table, row)
+        self._load_query_rows(table, build_filter_query(table, *column_values), column_values)
         return [
             row
             for row in self._rows[table].values()
@@ -158,19 +159,24 @@ class RecordBatch:
     def _find_referring_rows(
         self, table: SyncedTable, column: str, target_ids: set[UUID]
     ) -> list[Row]:
-        for row in self._fetch_rows(build_rows_query(table, column), bind_ids(target_ids)):
-            self._cache_row(table, row)
+        self._load_query_rows(table, build_rows_query(table, column), bind_ids(target_ids))
         return [row for row in self._rows[table].values() if row and row[column] in target_ids]
 
-    def _fetch_rows(self, query: Executable, parameters: dict[str, Any]) -> list[Row]:
-        result = self.session.execute(query, parameters)
-        columns = list(result.keys())
-        return [dict(zip(columns, values, strict=True)) for values in result.all()]
+    def _load_query_rows(
+        self, table: SyncedTable, query: Query, parameters: dict[str, Any]
+    ) -> None:
+        self._cache_rows(table, map(dict, self.session.execute(query, parameters).mappings()))
 
-    def _cache_row(self, table: SyncedTable, row: Row) -> None:
-        """Keep a stored row, unless this batch has already changed or deleted it."""
-        self._rows[table].setdefault(row["id"], row)
-        self._stored_ids[table].add(row["id"])
+    def _cache_rows(self, table: SyncedTable, rows: Iterable[Row]) -> None:
+        """Keep the stored `rows`, except those that this batch has changed or deleted."""
+        for row in rows:
+            self._rows[table].setdefault(row["id"], row)
+            self._stored_ids[table].add(row["id"])
+
+    def _cache_tombstones(self, rows: list[Row]) -> None:
+        self._tombstone_keys.update(
+            (row["scope_id"], row["table_name"], row["record_id"]) for row in rows
+        )
 
     def _increment_version(self, scope_id: str) -> int:
         self._changed_scope_ids.add(scope_id)

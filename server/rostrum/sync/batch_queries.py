@@ -2,9 +2,9 @@
 
 from functools import cache
 
-from sqlalchemy import Executable, bindparam, false, select, update
+from sqlalchemy import bindparam, select, update
 
-from rostrum.core.database import match_any_id
+from rostrum.core.database import Query, match_any_id
 from rostrum.models.base import Model
 from rostrum.models.sync import Scope
 from rostrum.sync.declarations import SyncedTable
@@ -19,24 +19,14 @@ SET_VERSION_STATEMENT = (
     .where(SCOPES.c.id == bindparam("scope_id"))
     .values(version=bindparam("new_version"))
 )
+TOMBSTONES_QUERY = select(TOMBSTONES).where(match_any_id(TOMBSTONES.c.record_id))
 
 
 @cache
-def build_rows_query(table: SyncedTable, column: str) -> Executable:
+def build_rows_query(table: SyncedTable, column: str) -> Query:
     return select(table.sql_table).where(match_any_id(table.sql_table.c[column]))
 
 
 @cache
-def build_filter_query(table: SyncedTable, *columns: str) -> Executable:
+def build_filter_query(table: SyncedTable, *columns: str) -> Query:
     return select(table.sql_table).filter_by(**{column: bindparam(column) for column in columns})
-
-
-@cache
-def build_rows_and_tombstones_query(table: SyncedTable) -> Executable:
-    """Each result holds either a row of `table` or a tombstone, and NULL for the other."""
-    rows = select(table.sql_table).where(match_any_id(table.sql_table.c.id))
-    tombstones = select(
-        TOMBSTONES.c.scope_id.label("tombstone_scope_id"),
-        TOMBSTONES.c.record_id.label("tombstone_record_id"),
-    ).where(TOMBSTONES.c.table_name == table.name, match_any_id(TOMBSTONES.c.record_id))
-    return select(rows.subquery().join(tombstones.subquery(), false(), full=True))

@@ -1,6 +1,8 @@
 """Parses and validates the parts of a pushed change."""
 
 import reprlib
+from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -17,6 +19,9 @@ from rostrum.sync.tables import CLUBS, TABLES_BY_NAME
 
 OPERATIONS = ("insert", "update", "delete")
 HEADER_FIELD_NAMES = frozenset({"id", "createdAt", "updatedAt", "clubId"})
+
+# The unvalidated fields of a change, keyed by their camelCase names.
+Payload = dict[str, Any]
 
 
 class PayloadHeader(ApiSchema):
@@ -37,12 +42,22 @@ class Change:
     operation: str
     record_id: UUID
     club_id: UUID | None
-    payload: dict[str, Any]
+    payload: Payload
     # The validated part of `payload`: the whole record of an insert, otherwise the header.
     values: Row
 
     def get_updated_field_names(self) -> set[str]:
         return self.payload.keys() - HEADER_FIELD_NAMES if self.operation == "update" else set()
+
+
+def group_payloads(pending_changes: Sequence[PendingChange]) -> dict[SyncedTable, list[Payload]]:
+    """Skip the changes that lack a synced table or a payload, which `parse_change` rejects."""
+    payloads_by_table = defaultdict(list)
+    for pending_change in pending_changes:
+        table = TABLES_BY_NAME.get(pending_change["table"])
+        if table and isinstance(pending_change["payload"], dict):
+            payloads_by_table[table].append(pending_change["payload"])
+    return payloads_by_table
 
 
 def validate_fields(adapter: TypeAdapter[Any], fields: object) -> Row:
@@ -60,8 +75,9 @@ def validate_fields(adapter: TypeAdapter[Any], fields: object) -> Row:
 
 
 def validate_new_record(
-    table: SyncedTable, payload: dict[str, Any], *, user_id: UUID, now: datetime
+    table: SyncedTable, payload: Payload, *, user_id: UUID, now: datetime
 ) -> Row:
+    """Validate `payload` with the fields that the server sets, and cap its time at `now`."""
     fields = {"createdAt": now, **payload}
     if fields.get("updatedAt") is None:
         fields["updatedAt"] = now
@@ -69,7 +85,12 @@ def validate_new_record(
         fields[table.field_names_by_column[table.author_column]] = user_id
     if table.arrival_time_column:
         fields[table.field_names_by_column[table.arrival_time_column]] = now
-    return validate_fields(table.adapter, fields)
+    row = validate_fields(table.adapter, fields)
+    if row["updated_at"] > now:
+        row["updated_at"] = now
+    if "createdAt" not in payload:
+        row["created_at"] = row["updated_at"]
+    return row
 
 
 def parse_change(pending_change: PendingChange, *, user_id: UUID, now: datetime) -> Change:

@@ -1,14 +1,14 @@
 """Recognizes a repeated update by its change id."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 
 from rostrum.core.bulk_writes import insert_rows
+from rostrum.core.query_pipeline import SendQuery
 from rostrum.models.base import Model
 from rostrum.sync.batch import RecordBatch
-from rostrum.sync.changes import Change
+from rostrum.sync.declarations import Row
 
 KEYS = Model.metadata.tables["idempotency_keys"]
 STORED_IDS_QUERY = select(KEYS.c.change_id).where(
@@ -20,14 +20,19 @@ STORED_IDS_QUERY = select(KEYS.c.change_id).where(
 class AppliedUpdates:
     """The change ids of a user's applied updates. `batch` must have locked the user's scope."""
 
-    def __init__(self, batch: RecordBatch, user_id: UUID, changes: Sequence[Change]) -> None:
+    def __init__(self, batch: RecordBatch, user_id: UUID) -> None:
         self._batch = batch
         self._user_id = user_id
         self._stored_ids: set[str] = set()
         self._new_ids: set[str] = set()
-        if update_ids := [change.id for change in changes if change.operation == "update"]:
-            parameters = {"user_id": user_id, "change_ids": update_ids}
-            self._stored_ids.update(batch.session.scalars(STORED_IDS_QUERY, parameters))
+
+    def load_ids(self, send_query: SendQuery, change_ids: list[str]) -> None:
+        def cache_ids(rows: list[Row]) -> None:
+            self._stored_ids.update(row["change_id"] for row in rows)
+
+        send_query(
+            STORED_IDS_QUERY, {"user_id": self._user_id, "change_ids": change_ids}, cache_ids
+        )
 
     def __contains__(self, change_id: str) -> bool:
         return change_id in self._stored_ids or change_id in self._new_ids

@@ -1,4 +1,4 @@
-"""Computes the row that results from an insert or an update."""
+"""Computes the row that results from an update."""
 
 import reprlib
 from datetime import datetime
@@ -7,22 +7,6 @@ from rostrum.core.errors import InvalidInputError
 from rostrum.core.instants import format_instant
 from rostrum.sync.changes import Change, validate_fields
 from rostrum.sync.declarations import Row
-
-
-def complete_inserted_row(change: Change, *, scope_id: str, now: datetime) -> Row:
-    """Set the server's columns in `change.values`, and return that row.
-
-    `now` is read under the scope's lock, so arrival times are in the order of versions.
-    """
-    row = change.values
-    row["scope_id"] = scope_id
-    if row["updated_at"] > now:
-        row["updated_at"] = now
-    if "createdAt" not in change.payload:
-        row["created_at"] = row["updated_at"]
-    if change.table.arrival_time_column:
-        row[change.table.arrival_time_column] = now
-    return row
 
 
 def build_updated_row(change: Change, row: Row, *, now: datetime) -> Row | None:

@@ -6,13 +6,13 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from rostrum.core.clock import get_current_time
 from rostrum.core.errors import ForbiddenError, NotFoundError, RostrumError
+from rostrum.core.query_pipeline import SendQuery, open_pipeline
 from rostrum.sync.batch import RecordBatch
-from rostrum.sync.changes import Change, parse_change
+from rostrum.sync.changes import Change, group_payloads, parse_change
 from rostrum.sync.declarations import Row
 from rostrum.sync.idempotency import AppliedUpdates
-from rostrum.sync.merge import build_updated_row, complete_inserted_row
+from rostrum.sync.merge import build_updated_row
 from rostrum.sync.references import ReferenceResolver
 from rostrum.sync.schemas import ChangeResult, PendingChange, PushResponse
 from rostrum.sync.scopes import (
@@ -31,11 +31,15 @@ Status = Literal["applied", "superseded"]
 class ChangeProcessor:
     """Holds the locks, roles and rows of one push."""
 
-    def __init__(self, session: Session, user_id: UUID, changes: Sequence[Change]) -> None:
+    def __init__(
+        self, session: Session, user_id: UUID, pending_changes: Sequence[PendingChange]
+    ) -> None:
+        self._payloads_by_table = group_payloads(pending_changes)
+        self._update_ids = [change["id"] for change in pending_changes if change["op"] == "update"]
         self._user_id = user_id
         self._user_scope_id = build_scope_id("user", user_id)
         # A change to `users` can rename the user's memberships.
-        if any(change.club_id or change.table is USERS for change in changes):
+        if any(table.scope_kind != "user" or table is USERS for table in self._payloads_by_table):
             self.batch = RecordBatch(session, get_readable_scope_ids(session, user_id=user_id))
             # Read under the lock, so that a concurrent role change is ordered before or after.
             self._roles_by_club_id = get_roles_by_club_id(session, user_id=user_id)
@@ -44,8 +48,15 @@ class ChangeProcessor:
             self._roles_by_club_id = {}
         readable_scope_ids = list_scope_ids(user_id, self._roles_by_club_id)
         self._writable_scope_ids = set(filter(self.batch.has_scope, readable_scope_ids))
-        self._references = ReferenceResolver(self.batch, changes)
-        self._applied_updates = AppliedUpdates(self.batch, user_id, changes)
+        self._references = ReferenceResolver(self.batch)
+        self._applied_updates = AppliedUpdates(self.batch, user_id)
+
+    def load_rows(self, send_query: SendQuery) -> None:
+        """Load what `apply_change` reads."""
+        for table, payloads in self._payloads_by_table.items():
+            self._references.load_rows(send_query, table, payloads)
+        if self._update_ids:
+            self._applied_updates.load_ids(send_query, self._update_ids)
 
     def apply_change(self, change: Change) -> Status:
         """Apply `change` to the batch, or raise a RostrumError and leave the batch unchanged."""
@@ -71,7 +82,8 @@ class ChangeProcessor:
 
     def _apply_insert(self, change: Change, scope_id: str, row: Row) -> Status:
         if not row:
-            new_row = complete_inserted_row(change, scope_id=scope_id, now=self.batch.current_time)
+            new_row = change.values
+            new_row["scope_id"] = scope_id
             self._references.resolve_row(change.table, new_row, row)
             write_pushed_row(self.batch, change.table, new_row)
         return "applied"
@@ -129,16 +141,20 @@ def push_changes(
     session: Session, *, user_id: UUID, pending_changes: Sequence[PendingChange]
 ) -> PushResponse:
     """Return one result per change, in the order of `pending_changes`."""
-    now = get_current_time()
+    processor = ChangeProcessor(session, user_id, pending_changes)
+    now = processor.batch.current_time
     changes_by_index: dict[int, Change] = {}
     results_by_index: dict[int, ChangeResult] = {}
-    for index, pending_change in enumerate(pending_changes):
-        try:
-            changes_by_index[index] = parse_change(pending_change, user_id=user_id, now=now)
-        except RostrumError as error:
-            results_by_index[index] = build_rejection(pending_change["id"], error)
 
-    processor = ChangeProcessor(session, user_id, list(changes_by_index.values()))
+    # PostgreSQL looks up the rows while the changes are validated.
+    with open_pipeline(session) as send_query:
+        processor.load_rows(send_query)
+        for index, pending_change in enumerate(pending_changes):
+            try:
+                changes_by_index[index] = parse_change(pending_change, user_id=user_id, now=now)
+            except RostrumError as error:
+                results_by_index[index] = build_rejection(pending_change["id"], error)
+
     for index, change in changes_by_index.items():
         try:
             results_by_index[index] = {"id": change.id, "status": processor.apply_change(change)}
@@ -147,4 +163,4 @@ def push_changes(
     processor.flush()
 
     results = [results_by_index[index] for index in range(len(pending_changes))]
-    return PushResponse.model_construct(results=results, server_time=processor.batch.current_time)
+    return PushResponse.model_construct(results=results, server_time=now)

@@ -2,51 +2,57 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Sequence
-from contextlib import suppress
-from functools import cache
+from functools import cache, partial
 from uuid import UUID
 
-from sqlalchemy import Executable, func, select
+from pydantic import OnErrorOmit, TypeAdapter
+from sqlalchemy import func, select
 
-from rostrum.core.database import bind_ids, match_any_id
+from rostrum.core.database import Query, bind_ids, match_any_id
 from rostrum.core.errors import ConflictError, NotFoundError
+from rostrum.core.query_pipeline import SendQuery
 from rostrum.files.service import mark_file_referenced
 from rostrum.sync.batch import RecordBatch
-from rostrum.sync.changes import Change
+from rostrum.sync.changes import Payload
 from rostrum.sync.declarations import Reference, Row, SyncedTable
 
+ID_SET_ADAPTER: TypeAdapter[set[UUID]] = TypeAdapter(set[OnErrorOmit[UUID]])
 
-def collect_target_ids(changes: Sequence[Change], field_name: str) -> set[UUID]:
+
+def collect_ids(payloads: Sequence[Payload], field_name: str) -> set[UUID]:
     """Return the well-formed ids in `field_name`. Validation rejects the others later."""
-    values = (change.payload.get(field_name) for change in changes)
-    target_ids = set()
-    for value in {value for value in values if isinstance(value, str)}:
-        with suppress(ValueError):
-            target_ids.add(UUID(value))
-    return target_ids
+    values = (payload.get(field_name) for payload in payloads)
+    return ID_SET_ADAPTER.validate_python({value for value in values if isinstance(value, str)})
 
 
 @cache
-def build_child_count_query(table: SyncedTable, reference: Reference) -> Executable:
+def build_child_count_query(table: SyncedTable, reference: Reference) -> Query:
     column = table.sql_table.c[reference.column]
-    return select(column, func.count()).where(match_any_id(column)).group_by(column)
+    return (
+        select(column, func.count().label("child_count"))
+        .where(match_any_id(column))
+        .group_by(column)
+    )
 
 
 class ReferenceResolver:
-    """Loads the rows that `changes` touch or refer to with one query per table and reference."""
+    """Holds the child counts of the parents that a push refers to."""
 
-    def __init__(self, batch: RecordBatch, changes: Sequence[Change]) -> None:
+    def __init__(self, batch: RecordBatch) -> None:
         self._batch = batch
         self._child_counts: defaultdict[Reference, Counter[UUID]] = defaultdict(Counter)
-        for table in {change.table for change in changes}:
-            table_changes = [change for change in changes if change.table is table]
-            batch.load_rows(table, (change.record_id for change in table_changes))
-            for reference in table.references:
-                field_name = table.field_names_by_column[reference.column]
-                target_ids = collect_target_ids(table_changes, field_name)
-                batch.load_rows(reference.target, target_ids)
-                if reference.max_child_count is not None:
-                    self._load_child_counts(table, reference, target_ids)
+
+    def load_rows(
+        self, send_query: SendQuery, table: SyncedTable, payloads: Sequence[Payload]
+    ) -> None:
+        """Load the rows that `payloads` change or refer to. This must precede `resolve_row`."""
+        self._batch.load_rows(send_query, table, collect_ids(payloads, "id"))
+        for reference in table.references:
+            target_ids = collect_ids(payloads, table.field_names_by_column[reference.column])
+            self._batch.load_rows(send_query, reference.target, target_ids)
+            if reference.max_child_count is not None:
+                query = build_child_count_query(table, reference)
+                send_query(query, bind_ids(target_ids), partial(self._set_child_counts, reference))
 
     def resolve_row(self, table: SyncedTable, row: Row, previous_row: Row) -> None:
         """Check the references that differ from `previous_row`, which is empty for an insert.
@@ -89,9 +95,6 @@ class ReferenceResolver:
             raise ConflictError("child_limit_exceeded", message)
         counts[parent_id] = child_count + 1
 
-    def _load_child_counts(
-        self, table: SyncedTable, reference: Reference, parent_ids: set[UUID]
-    ) -> None:
-        query = build_child_count_query(table, reference)
-        for parent_id, child_count in self._batch.session.execute(query, bind_ids(parent_ids)):
-            self._child_counts[reference][parent_id] = child_count
+    def _set_child_counts(self, reference: Reference, rows: list[Row]) -> None:
+        for row in rows:
+            self._child_counts[reference][row[reference.column]] = row["child_count"]

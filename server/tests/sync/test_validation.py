@@ -48,6 +48,8 @@ def post_push(user, content):
         ("cars", {"\ud800": 1}),
         ("cars", {"powerType": "steam"}),
         ("cars", {"id": "not-a-uuid"}),
+        ("cars", {"id": "\ud800"}),
+        ("timingSessions", {"carId": "\ud800"}),
         ("laps", {"ms": 1999}),
         ("laps", {"ms": 3_600_001}),
         ("laps", {"ms": "20000"}),
@@ -134,6 +136,16 @@ def test_lap_5001_of_a_session_is_rejected(user):
         user.push_changes(changes[start_index : start_index + 500])
 
     assert user.push_changes(changes[5000:])[0]["code"] == "child_limit_exceeded"
+
+
+def test_lap_limit_holds_for_an_uppercase_session_id(user):
+    session_id = user.insert_record("timingSessions")["id"]
+    for _ in range(10):
+        user.push_changes(build_lap_inserts(session_id, 500))
+
+    [result] = user.push_changes(build_lap_inserts(session_id.upper(), 1))
+
+    assert result["code"] == "child_limit_exceeded"
 
 
 def test_push_of_501_changes_names_the_limit(user):
