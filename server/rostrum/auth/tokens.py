@@ -1,6 +1,7 @@
 """Signs and verifies access and refresh tokens."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from rostrum.core.errors import AuthenticationError
 TokenType = Literal["access", "refresh"]
 
 ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 2000
 TOKEN_LIFETIMES: dict[TokenType, timedelta] = {
     "access": timedelta(minutes=15),
     "refresh": timedelta(days=365),
@@ -19,7 +21,7 @@ TOKEN_LIFETIMES: dict[TokenType, timedelta] = {
 
 
 class TokenClaims(BaseModel):
-    model_config = ConfigDict(validate_by_name=True, serialize_by_alias=True)
+    model_config = ConfigDict(validate_by_name=True, serialize_by_alias=True, frozen=True)
 
     token_type: TokenType = Field(alias="type")
     user_id: UUID = Field(alias="sub")
@@ -35,8 +37,9 @@ def encode_token(claims: TokenClaims, secret_key: SecretStr) -> str:
     return jwt.encode(payload, secret_key.get_secret_value(), ALGORITHM)
 
 
+@lru_cache(DECODED_TOKEN_CACHE_SIZE)
 def decode_token(token: str, token_type: TokenType, secret_key: SecretStr) -> TokenClaims:
-    """Verify the signature and the type. The caller checks `expires_at`."""
+    """Verify the signature and the type. The caller checks `expires_at` and revocation."""
     try:
         key = secret_key.get_secret_value()
         payload = jwt.decode(token, key, [ALGORITHM], options={"verify_exp": False})

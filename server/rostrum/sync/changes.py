@@ -78,7 +78,8 @@ def validate_new_record(
     table: SyncedTable, payload: Payload, *, user_id: UUID, now: datetime
 ) -> Row:
     """Validate `payload` with the fields that the server sets, and cap its time at `now`."""
-    fields = {"createdAt": now, **payload}
+    fields = payload.copy()
+    fields.setdefault("createdAt", now)
     if fields.get("updatedAt") is None:
         fields["updatedAt"] = now
     if table.author_column:
