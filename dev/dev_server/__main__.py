@@ -17,6 +17,9 @@ from dev_server.settings import build_settings
 from rostrum.core.settings import Settings
 from rostrum.worker import run_worker
 
+# Node reuses an idle connection for 5 seconds, which is when uvicorn would close it.
+KEEP_ALIVE_SECONDS = 75
+
 
 class GracefulServer(uvicorn.Server):
     """Handles SIGINT as SIGTERM.
@@ -42,7 +45,13 @@ def run_migrations(settings: Settings, arguments: argparse.Namespace) -> None:
 
 def run_api(settings: Settings, arguments: argparse.Namespace) -> None:
     app = create_development_app(settings, preview_directory=arguments.preview_directory)
-    config = uvicorn.Config(app, arguments.host, arguments.port, log_level=arguments.log_level)
+    config = uvicorn.Config(
+        app,
+        arguments.host,
+        arguments.port,
+        log_level=arguments.log_level,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )
     GracefulServer(config).run()
 
 
