@@ -86,6 +86,7 @@ test('calendar', async ({ account, member, club, openClub }) => {
     ['Track work day', null, 8, 8],
     [LONG_TITLE, 'Hilltop Off-Road Park', 15, 16],
     ['Club race, round 2', 'Valley Raceway', -5, -5],
+    ['Season final', 'Valley Raceway', -400, -400],
   ]) {
     const times = { startsAt: getInstant(startDay, '09:00'), endsAt: getInstant(endDay, '16:30') };
     events.push(await club.insertRecord('clubEvents', { title, place, ...times }));

@@ -29,6 +29,14 @@ test('lists the events of the current month', async () => {
   expect(listEventTitles()).toEqual(['Spring Cup', 'Work day']);
 });
 
+test('shows the year of an event from another year', async () => {
+  await openCalendar({ records: { clubEvents: [buildEvent('Winter Cup', '2025-12-06T09:00')] } });
+
+  await pressControl('radio', 'List');
+
+  expect(screen.getByText(/^2025 · 9:00/)).toBeOnTheScreen();
+});
+
 test('lists only the events of a selected day', async () => {
   await openCalendar();
 
