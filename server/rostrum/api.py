@@ -13,7 +13,7 @@ from rostrum.notifications.router import router as notifications_router
 from rostrum.sync.router import router as sync_router
 
 API_TITLE = "Rostrum API"
-API_VERSION = "1.0.0"
+API_VERSION = "1.0.1"
 
 router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
 router.include_router(health.router)
