@@ -11,6 +11,11 @@ from rostrum.core.database import create_database_engine
 
 PROJECT_DIRECTORY = Path(__file__).resolve().parents[2]
 DEFAULT_DATABASE_URL = "postgresql:///rostrum_dev"
+# Without a superuser, `DROP DATABASE ... WITH (FORCE)` fails while autovacuum is connected.
+DISCONNECT_STATEMENT = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = :name AND usename = current_user"
+)
 
 
 def get_database_url(name_suffix: str = "") -> str:
@@ -32,7 +37,8 @@ def prepare_database(database_url: str, *, reset: bool = False) -> None:
     quoted_name = engine.dialect.identifier_preparer.quote(str(url.database))
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         if reset:
-            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
+            connection.execute(DISCONNECT_STATEMENT, {"name": url.database})
+            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name}")
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not connection.scalar(query, {"name": url.database}):
             options = "ENCODING 'UTF8' TEMPLATE template0"
