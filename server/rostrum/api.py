@@ -16,10 +16,11 @@ API_TITLE = "Rostrum API"
 API_VERSION = "1.0.1"
 
 router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
+# Routes are matched in order, and most requests are for sync.
+router.include_router(sync_router)
 router.include_router(health.router)
 router.include_router(auth_router)
 router.include_router(account_router)
-router.include_router(sync_router)
 router.include_router(live_router)
 router.include_router(files_router)
 router.include_router(clubs_router)
