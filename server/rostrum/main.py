@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from rostrum.api import API_TITLE, API_VERSION, router
+from rostrum.core.async_reader import AsyncReader
 from rostrum.core.body_limit import BodyLimitMiddleware
 from rostrum.core.database import create_database_engine, tune_for_index_lookups
 from rostrum.core.error_handlers import add_error_handlers
@@ -28,9 +29,11 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app.state.engine = create_database_engine(app.state.settings.database_url)
     tune_for_index_lookups(app.state.engine)
+    app.state.reader = AsyncReader(app.state.engine.url)
     app.state.broker = EventBroker(app.state.engine.url)
     async with app.state.broker.run_listener():
         yield
+    await app.state.reader.close()
     app.state.engine.dispose()
 
 

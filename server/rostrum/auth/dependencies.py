@@ -4,23 +4,23 @@ from collections.abc import Callable, Coroutine
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, Request, Response
-from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from fastapi.routing import APIRoute
 from fastapi.security import OAuth2PasswordBearer
-from sqlalchemy.orm import Session
 
-from rostrum.auth.sessions import verify_token
-from rostrum.auth.tokens import TokenClaims
+from rostrum.auth.token_status import TOKEN_STATUS_QUERY, bind_claims, check_token_status
+from rostrum.auth.tokens import TokenClaims, decode_token
+from rostrum.core.async_reader import AsyncReader
 
 bearer_scheme = OAuth2PasswordBearer(tokenUrl="/auth/login", auto_error=False)
 
 
-def verify_access_token(connection: HTTPConnection, token: str) -> TokenClaims:
-    secret_key = connection.app.state.settings.secret_key
-    with Session(connection.app.state.engine) as session:
-        session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-        return verify_token(session, token=token, token_type="access", secret_key=secret_key)
+async def verify_access_token(connection: HTTPConnection, token: str) -> TokenClaims:
+    reader: AsyncReader = connection.app.state.reader
+    claims = decode_token(token, "access", connection.app.state.settings.secret_key)
+    (status_row,) = await reader.fetch_rows(TOKEN_STATUS_QUERY, bind_claims(claims))
+    check_token_status(claims, status_row)
+    return claims
 
 
 class AuthenticatedRoute(APIRoute):
@@ -31,7 +31,7 @@ class AuthenticatedRoute(APIRoute):
 
         async def handle_authenticated_request(request: Request) -> Response:
             token = await bearer_scheme(request) or ""
-            request.state.identity = await run_in_threadpool(verify_access_token, request, token)
+            request.state.identity = await verify_access_token(request, token)
             return await handle_request(request)
 
         return handle_authenticated_request

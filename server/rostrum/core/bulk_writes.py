@@ -1,77 +1,112 @@
-"""Writes many rows with one statement. A column that a row lacks becomes NULL."""
+"""Writes many rows with one statement. A column that a row lacks becomes NULL.
+
+Each column's values are one parameter, which PostgreSQL parses faster than an object per row.
+"""
 
 from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any
+from uuid import UUID
 
-from psycopg.sql import SQL, Identifier
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
-    BigInteger,
-    Boolean,
-    Date,
-    Integer,
-    Numeric,
+    Column,
+    ColumnElement,
+    Delete,
+    Insert,
     Table,
     Text,
     Update,
-    Uuid,
     bindparam,
     cast,
-    column,
+    delete,
     func,
+    insert,
+    select,
     update,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TIMESTAMP
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Session
 
-POSTGRESQL_TYPE_NAMES = {
-    ARRAY: "text[]",
-    BigInteger: "bigint",
-    Boolean: "boolean",
-    Date: "date",
-    Integer: "integer",
-    JSONB: "jsonb",
-    Numeric: "numeric",
-    Text: "text",
-    TIMESTAMP: "timestamptz",
-    Uuid: "uuid",
-}
+from rostrum.core.database import Query, bind_ids, format_array_literal, match_any_id
+from rostrum.core.query_pipeline import send_statement
+
+Rows = Sequence[Mapping[str, Any]]
+
+
+def holds_text(column: Column[Any]) -> bool:
+    """Text is sent as a JSON array, because an array literal has other escapes."""
+    return isinstance(column.type, Text | JSONB | ARRAY)
 
 
 @cache
-def build_copy_statement(table: Table) -> str:
-    column_names = SQL(", ").join(map(Identifier, table.columns.keys()))
-    statement = SQL("COPY {} ({}) FROM STDIN (FORMAT BINARY)")
-    return statement.format(Identifier(table.name), column_names).as_string()
+def list_written_columns(table: Table) -> list[Column[Any]]:
+    return [column for column in table.columns if column is not table.autoincrement_column]
 
 
-def insert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]]) -> None:
-    """Insert with a binary COPY, which takes two thirds of the time of an INSERT.
+def bind_columns(table: Table, rows: Rows) -> dict[str, str]:
+    parameters = {}
+    for column in list_written_columns(table):
+        # `column.name` is a subclass of str, which is a slower dict key.
+        name = str(column.name)
+        values = [row.get(name) for row in rows]
+        text = to_json(values).decode() if holds_text(column) else format_array_literal(values)
+        parameters[f"{name}_values"] = text
+    return parameters
 
-    SQLAlchemy has no COPY, so errors are psycopg's own.
-    """
-    if not rows:
-        return
-    column_names = table.columns.keys()
-    with session.connection().connection.cursor().copy(build_copy_statement(table)) as copy:
-        copy.set_types([POSTGRESQL_TYPE_NAMES[type(item.type)] for item in table.columns])
-        for row in rows:
-            copy.write_row(tuple(map(row.get, column_names)))
+
+def expand_parameter(column: Column[Any]) -> ColumnElement[Any]:
+    parameter = bindparam(f"{column.name}_values", type_=Text)
+    if holds_text(column):
+        return func.json_array_elements_text(cast(parameter, JSON))
+    return func.unnest(cast(parameter, ARRAY(column.type)))
+
+
+def convert_element(element: ColumnElement[Any], column: Column[Any]) -> ColumnElement[Any]:
+    """Parse the JSON text of a list or a map. A NULL list becomes an empty array."""
+    if isinstance(column.type, ARRAY):
+        items = select(func.json_array_elements_text(cast(element, JSON))).correlate_except(None)
+        return func.array(items.scalar_subquery())
+    return cast(element, JSONB) if isinstance(column.type, JSONB) else element
+
+
+def build_source_query(table: Table) -> Query:
+    """Return a query that yields the rows passed to `bind_columns`."""
+    columns = list_written_columns(table)
+    elements = select(*(expand_parameter(item).label(item.name) for item in columns)).subquery()
+    return select(
+        *(convert_element(elements.c[item.name], item).label(item.name) for item in columns)
+    )
+
+
+@cache
+def build_insert_statement(table: Table) -> Insert:
+    return insert(table).from_select(list_written_columns(table), build_source_query(table))
 
 
 @cache
 def build_update_statement(table: Table) -> Update:
-    source = (
-        func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
-        .table_valued(*(column(item.name, item.type) for item in table.columns))
-        .render_derived(with_types=True)
-    )
-    values = {item.name: source.c[item.name] for item in table.columns if not item.primary_key}
+    source = build_source_query(table).subquery()
+    values = {name: column for name, column in source.c.items() if name != "id"}
     return update(table).where(table.c.id == source.c.id).values(values)
 
 
-def update_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]]) -> None:
+@cache
+def build_delete_statement(table: Table) -> Delete:
+    return delete(table).where(match_any_id(table.c.id))
+
+
+def insert_rows(session: Session, table: Table, rows: Rows) -> None:
     if rows:
-        session.execute(build_update_statement(table), {"rows_json": to_json(rows).decode()})
+        send_statement(session, build_insert_statement(table), bind_columns(table, rows))
+
+
+def update_rows(session: Session, table: Table, rows: Rows) -> None:
+    if rows:
+        send_statement(session, build_update_statement(table), bind_columns(table, rows))
+
+
+def delete_rows(session: Session, table: Table, ids: Sequence[UUID]) -> None:
+    if ids:
+        send_statement(session, build_delete_statement(table), bind_ids(ids))

@@ -1,12 +1,16 @@
 """Engine construction and query helpers."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 from uuid import UUID
 
+from psycopg import AsyncConnection
 from pydantic_core import to_json
 from sqlalchemy import (
     ARRAY,
+    URL,
+    ClauseElement,
     ColumnElement,
     Engine,
     Select,
@@ -23,6 +27,9 @@ from sqlalchemy.pool import ConnectionPoolEntry
 
 Query = Select[*tuple[Any, ...]]
 
+DRIVER_NAME = "postgresql+psycopg"
+DIALECT = URL.create(DRIVER_NAME).get_dialect()()
+
 
 def add_connection_settings(engine: Engine, **settings: str) -> None:
     @event.listens_for(engine, "connect")
@@ -33,7 +40,7 @@ def add_connection_settings(engine: Engine, **settings: str) -> None:
 
 def create_database_engine(database_url: str) -> Engine:
     engine = create_engine(
-        make_url(database_url).set(drivername="postgresql+psycopg"),
+        make_url(database_url).set(drivername=DRIVER_NAME),
         pool_size=10,
         max_overflow=0,
         pool_pre_ping=True,
@@ -59,12 +66,26 @@ def tune_for_index_lookups(engine: Engine) -> None:
     )
 
 
+async def open_async_connection(database_url: URL) -> AsyncConnection:
+    libpq_url = database_url.set(drivername="postgresql").render_as_string(hide_password=False)
+    return await AsyncConnection.connect(libpq_url, autocommit=True)
+
+
+@cache
+def compile_statement(statement: ClauseElement) -> str:
+    """`statement` must be a long-lived object that takes all values as named parameters."""
+    return str(statement.compile(dialect=DIALECT))
+
+
 def match_any_id(column: ColumnElement[Any]) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, for a statement that is executed with `bind_ids(ids)`."""
     return column == any_(cast(bindparam("ids"), ARRAY(Uuid)))
 
 
+def format_array_literal(values: Collection[object]) -> str:
+    """The driver is slow to encode a list. The JSON of `values` must need no escapes."""
+    return "{" + to_json(values).decode()[1:-1] + "}"
+
+
 def bind_ids(ids: Collection[UUID]) -> dict[str, str]:
-    """Format `ids` as one array literal, because the driver is slow to encode a list."""
-    quoted_ids = to_json(ids).decode().strip("[]")
-    return {"ids": "{" + quoted_ids + "}"}
+    return {"ids": format_array_literal(ids)}

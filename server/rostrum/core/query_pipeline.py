@@ -1,42 +1,34 @@
-"""Runs queries in psycopg's pipeline mode, so that Python can work while PostgreSQL does."""
+"""Runs statements in psycopg's pipeline mode, so that Python can work while PostgreSQL does.
 
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager
-from functools import cache
+SQLAlchemy has no pipeline, so errors are psycopg's own.
+"""
+
+from collections.abc import Mapping
+from contextlib import AbstractContextManager
 from typing import Any, cast
 
-from psycopg import Connection, Cursor
+from psycopg import Connection, Cursor, Pipeline
 from psycopg.rows import DictRow, dict_row
-from sqlalchemy import Dialect
+from sqlalchemy import ClauseElement
 from sqlalchemy.orm import Session
 
-from rostrum.core.database import Query
+from rostrum.core.database import compile_statement
 
-RowsHandler = Callable[[list[DictRow]], None]
-SendQuery = Callable[[Query, dict[str, Any], RowsHandler], None]
-
-
-@cache
-def compile_query(query: Query, dialect: Dialect) -> str:
-    return str(query.compile(dialect=dialect))
+PendingRows = Cursor[DictRow]
 
 
-@contextmanager
-def open_pipeline(session: Session) -> Iterator[SendQuery]:
-    """Yield a function that sends a query without waiting. Its handler runs when the block ends.
+def get_driver_connection(session: Session) -> Connection[Any]:
+    return cast(Connection[Any], session.connection().connection.driver_connection)
 
-    The block must not use `session`. Errors are psycopg's own, because SQLAlchemy has no pipeline.
-    """
-    connection = session.connection()
-    driver_connection = cast(Connection[Any], connection.connection.driver_connection)
-    pending_queries: list[tuple[Cursor[DictRow], RowsHandler]] = []
 
-    def send_query(query: Query, parameters: dict[str, Any], handler: RowsHandler) -> None:
-        cursor = driver_connection.cursor(row_factory=dict_row)
-        cursor.execute(compile_query(query, connection.dialect), parameters)
-        pending_queries.append((cursor, handler))
+def open_pipeline(session: Session) -> AbstractContextManager[Pipeline]:
+    """Inside the block, all statements must use `send_statement`. Its end waits for them."""
+    return get_driver_connection(session).pipeline()
 
-    with driver_connection.pipeline():
-        yield send_query
-    for cursor, handle_rows in pending_queries:
-        handle_rows(cursor.fetchall())
+
+def send_statement(
+    session: Session, statement: ClauseElement, parameters: Mapping[str, Any]
+) -> PendingRows:
+    """In a pipeline this returns at once, and reading the result waits for PostgreSQL."""
+    cursor = get_driver_connection(session).cursor(row_factory=dict_row)
+    return cursor.execute(compile_statement(statement), parameters)

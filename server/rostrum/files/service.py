@@ -6,7 +6,7 @@ from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -17,6 +17,7 @@ from rostrum.core.errors import (
     NotFoundError,
     TooLargeError,
 )
+from rostrum.core.query_pipeline import send_statement
 from rostrum.files.content_types import detect_mime_type
 from rostrum.files.schemas import MAX_FILE_BYTES
 from rostrum.models.files import StoredFile
@@ -25,6 +26,12 @@ from rostrum.sync.scopes import build_scope_id, get_readable_scope_ids
 
 FILE_PATH_PREFIX = "files/"
 MAX_ACCOUNT_BYTES = 2 * 1024**3
+MARK_REFERENCED_STATEMENT = (
+    update(StoredFile)
+    .where(StoredFile.id == bindparam("file_id"), StoredFile.scope_id == bindparam("file_scope_id"))
+    .values(last_referenced_at=func.now())
+    .returning(StoredFile.id)
+)
 
 
 def get_content_path(file_directory: Path, file_id: UUID) -> Path:
@@ -105,11 +112,6 @@ def get_readable_file(session: Session, *, file_id: UUID, user_id: UUID) -> Stor
 def mark_file_referenced(session: Session, *, path: str, scope_id: str) -> None:
     """Require `path` to exist in `scope_id`, and restart its retention period."""
     file_id = UUID(path.removeprefix(FILE_PATH_PREFIX))
-    statement = (
-        update(StoredFile)
-        .where(StoredFile.id == file_id, StoredFile.scope_id == scope_id)
-        .values(last_referenced_at=func.now())
-        .returning(StoredFile.id)
-    )
-    if session.scalar(statement) is None:
+    parameters = {"file_id": file_id, "file_scope_id": scope_id}
+    if send_statement(session, MARK_REFERENCED_STATEMENT, parameters).fetchone() is None:
         raise NotFoundError("file_not_found", f"file {file_id} does not exist")

@@ -10,6 +10,7 @@ from uuid import UUID
 import psycopg
 from sqlalchemy import URL
 
+from rostrum.core.database import open_async_connection
 from rostrum.live.events import RECORD_CHANGE_CHANNEL, REVOCATION_CHANNEL
 
 RECONNECT_DELAY_SECONDS = 1
@@ -27,8 +28,7 @@ class Subscription:
 
 class EventBroker:
     def __init__(self, database_url: URL) -> None:
-        libpq_url = database_url.set(drivername="postgresql")
-        self._connection_string = libpq_url.render_as_string(hide_password=False)
+        self._database_url = database_url
         self._subscriptions: set[Subscription] = set()
         self.listening = asyncio.Event()
 
@@ -62,8 +62,7 @@ class EventBroker:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _dispatch_notifications(self) -> None:
-        connection = await psycopg.AsyncConnection.connect(self._connection_string, autocommit=True)
-        async with connection:
+        async with await open_async_connection(self._database_url) as connection:
             await connection.execute(f"LISTEN {RECORD_CHANGE_CHANNEL}; LISTEN {REVOCATION_CHANNEL}")
             self.listening.set()
             async for channel, payload, _ in connection.notifies():

@@ -7,6 +7,9 @@ from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
+from rostrum.core.database import format_array_literal
+from rostrum.core.query_pipeline import send_statement
+
 RECORD_CHANGE_CHANNEL = "record_changes"
 REVOCATION_CHANNEL = "auth_session_revocations"
 
@@ -17,7 +20,8 @@ NOTIFY_STATEMENT = select(
 
 def publish_ids(session: Session, channel: str, ids: Collection[UUID]) -> None:
     if ids:
-        session.execute(NOTIFY_STATEMENT, {"channel": channel, "payloads": list(map(str, ids))})
+        payloads = format_array_literal(ids)
+        send_statement(session, NOTIFY_STATEMENT, {"channel": channel, "payloads": payloads})
 
 
 def publish_record_changes(session: Session, *, user_ids: Collection[UUID]) -> None:

@@ -5,7 +5,6 @@ from contextlib import suppress
 from typing import Literal
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
 
@@ -54,7 +53,7 @@ async def serve_socket(websocket: WebSocket, settings: Settings) -> None:
     with broker.subscribe(
         user_id=claims.user_id, auth_session_id=claims.auth_session_id
     ) as subscription:
-        await run_in_threadpool(verify_access_token, websocket, token)
+        await verify_access_token(websocket, token)
         await websocket.send_json({"type": "ready"})
         tasks = [
             asyncio.create_task(send_change_events(websocket, subscription)),

@@ -1,27 +1,20 @@
 """The only write path to synced tables."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator, Mapping, Set
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import Table
 from sqlalchemy.orm import Session
 
-from rostrum.core.bulk_writes import insert_rows, update_rows
+from rostrum.core.bulk_writes import insert_rows
 from rostrum.core.clock import get_current_time
-from rostrum.core.database import Query, bind_ids, match_any_id
-from rostrum.core.query_pipeline import SendQuery, open_pipeline
+from rostrum.core.query_pipeline import send_statement
 from rostrum.live.events import publish_record_changes
-from rostrum.sync.batch_queries import (
-    LOCK_SCOPES_QUERY,
-    SET_VERSION_STATEMENT,
-    TOMBSTONES,
-    TOMBSTONES_QUERY,
-    build_filter_query,
-    build_rows_query,
-)
-from rostrum.sync.declarations import Row, SyncedTable
+from rostrum.sync.batch_queries import LOCK_SCOPES_QUERY, SET_VERSION_STATEMENT, TOMBSTONES
+from rostrum.sync.cached_table import CachedTables
+from rostrum.sync.declarations import Reference, Row, SyncedTable
 from rostrum.sync.scopes import get_reader_ids
 from rostrum.sync.tables import INCOMING_REFERENCES, SYNCED_TABLES
 
@@ -35,55 +28,44 @@ class RecordBatch:
 
     def __init__(self, session: Session, scope_ids: Iterable[str]) -> None:
         self.session = session
-        locked_scopes = session.execute(LOCK_SCOPES_QUERY, {"scope_ids": list(scope_ids)})
-        self._versions: dict[str, int] = {scope.id: scope.version for scope in locked_scopes}
+        session.flush()
+        scopes = send_statement(session, LOCK_SCOPES_QUERY, {"scope_ids": list(scope_ids)})
+        self._versions: dict[str, int] = {scope["id"]: scope["version"] for scope in scopes}
+        self._stored_versions = self._versions.copy()
         self.current_time = get_current_time()
-        # None marks an id that is known not to exist.
-        self._rows: defaultdict[SyncedTable, dict[UUID, Row | None]] = defaultdict(dict)
-        self._stored_ids: defaultdict[SyncedTable, set[UUID]] = defaultdict(set)
-        self._written_rows: defaultdict[SyncedTable, dict[UUID, Row]] = defaultdict(dict)
-        self._deleted_ids: defaultdict[SyncedTable, set[UUID]] = defaultdict(set)
-        self._tombstone_keys: set[tuple[str, str, UUID]] = set()
-        self._new_tombstones: list[Row] = []
-        self._changed_scope_ids: set[str] = set()
+        self._tables = CachedTables(session)
+        self._unsynced_rows: defaultdict[Table, list[Row]] = defaultdict(list)
 
     def has_scope(self, scope_id: str) -> bool:
         return scope_id in self._versions
 
-    def load_rows(self, send_query: SendQuery, table: SyncedTable, record_ids: set[UUID]) -> None:
-        """Fetch the rows and tombstones of `record_ids`, so that `get_row` needs no query."""
-        missing_ids = record_ids.difference(self._rows[table])
-        if not missing_ids:
-            return
+    def prefetch_rows(self, table: SyncedTable, record_ids: list[UUID]) -> None:
+        """Request the rows and tombstones of `record_ids`, so that `get_row` needs no query."""
+        self._tables[table].prefetch_rows(record_ids)
 
-        def cache_rows(rows: list[Row]) -> None:
-            self._cache_rows(table, rows)
-            self._rows[table].update(dict.fromkeys(missing_ids - self._stored_ids[table]))
-
-        parameters = bind_ids(missing_ids)
-        send_query(build_rows_query(table, "id"), parameters, cache_rows)
-        send_query(TOMBSTONES_QUERY, parameters, self._cache_tombstones)
+    def load_dependent_rows(self, table: SyncedTable, rows: list[Row]) -> None:
+        """Fetch what refers to `rows`, so that `delete_row` needs no query for any of them."""
+        for referring_table, reference, referring_rows in self._find_referring_rows(table, rows):
+            if reference.is_parent:
+                self.load_dependent_rows(referring_table, referring_rows)
 
     def get_row(self, table: SyncedTable, record_id: UUID) -> Row | None:
         """Return the row with `record_id`, whichever scope it is in."""
-        try:
-            return self._rows[table][record_id]
-        except KeyError:
-            with open_pipeline(self.session) as send_query:
-                self.load_rows(send_query, table, {record_id})
-            return self._rows[table][record_id]
+        return self._tables[table].get_row(record_id)
 
     def has_tombstone(self, table: SyncedTable, scope_id: str, record_id: UUID) -> bool:
-        """`record_id` must have been passed to `get_row` or `load_rows`."""
-        return (scope_id, table.name, record_id) in self._tombstone_keys
+        """`record_id` must have been passed to `get_row`."""
+        return self._tables[table].has_tombstone(scope_id, record_id)
 
     def find_rows(self, table: SyncedTable, **column_values: Any) -> list[Row]:
-        self._load_query_rows(table, build_filter_query(table, *column_values), column_values)
-        return [
-            row
-            for row in self._rows[table].values()
-            if row is not None and column_values.items() <= row.items()
-        ]
+        values_by_column = {column: {value} for column, value in column_values.items()}
+        return self.find_rows_matching_any(table, values_by_column)
+
+    def find_rows_matching_any(
+        self, table: SyncedTable, values_by_column: Mapping[str, Set[Any]]
+    ) -> list[Row]:
+        """A later search of the same columns for a subset of the values needs no query."""
+        return self._tables[table].find_rows(values_by_column)
 
     def write_row(self, table: SyncedTable, row: Row) -> None:
         """Replace a row that this batch has read, or insert a new one, in a locked scope.
@@ -91,65 +73,53 @@ class RecordBatch:
         The batch keeps `row` and sets its version, so pass a new dict.
         """
         row["version"] = self._increment_version(row["scope_id"])
-        self._rows[table][row["id"]] = self._written_rows[table][row["id"]] = row
+        self._tables[table].write_row(row)
 
     def delete_row(self, table: SyncedTable, row: Row) -> None:
         """Delete `row` and its children, and set other references to it to NULL."""
         self._delete_rows(table, [row])
 
     def write_tombstone(self, table: SyncedTable, row: Row) -> None:
-        self._tombstone_keys.add((row["scope_id"], table.name, row["id"]))
-        self._new_tombstones.append(
-            {
-                "record_id": row["id"],
-                "table_name": table.name,
-                "scope_id": row["scope_id"],
-                "version": self._increment_version(row["scope_id"]),
-                "parent_id": table.get_parent_id(row),
-            }
-        )
+        tombstone = {
+            "record_id": row["id"],
+            "table_name": table.name,
+            "scope_id": row["scope_id"],
+            "version": self._increment_version(row["scope_id"]),
+            "parent_id": table.get_parent_id(row),
+        }
+        self._tables[table].cache_tombstones([tombstone])
+        self.insert_unsynced_row(TOMBSTONES, tombstone)
+
+    def insert_unsynced_row(self, sql_table: Table, row: Row) -> None:
+        self._unsynced_rows[sql_table].append(row)
+
+    def flush_rows(self) -> None:
+        """Write the rows that have changed so far. `flush` must follow."""
+        cached_tables = [self._tables[table] for table in SYNCED_TABLES if table in self._tables]
+        for cached_table in cached_tables:
+            cached_table.flush_writes()
+        for cached_table in reversed(cached_tables):
+            cached_table.flush_deletes()
+        for sql_table, rows in self._unsynced_rows.items():
+            insert_rows(self.session, sql_table, rows)
+        self._unsynced_rows.clear()
 
     def flush(self) -> None:
         """Write the changes and notify the scopes' readers. The caller commits."""
-        for table in SYNCED_TABLES:
-            if rows_by_id := self._written_rows.pop(table, None):
-                self._store_rows(table, rows_by_id)
-        for table in reversed(SYNCED_TABLES):
-            if deleted_ids := self._deleted_ids.pop(table, None):
-                statement = delete(table.sql_table).where(match_any_id(table.sql_table.c.id))
-                self.session.execute(statement, bind_ids(deleted_ids))
-        insert_rows(self.session, TOMBSTONES, self._new_tombstones)
-
+        self.flush_rows()
         reader_ids: set[UUID] = set()
-        for scope_id in self._changed_scope_ids:
-            parameters = {"scope_id": scope_id, "new_version": self._versions[scope_id]}
-            self.session.execute(SET_VERSION_STATEMENT, parameters)
+        for scope_id, version in self._versions.items() - self._stored_versions.items():
+            parameters = {"scope_id": scope_id, "new_version": version}
+            send_statement(self.session, SET_VERSION_STATEMENT, parameters)
+            self._stored_versions[scope_id] = version
             reader_ids.update(get_reader_ids(self.session, scope_id=scope_id))
         publish_record_changes(self.session, user_ids=reader_ids)
 
-        self._new_tombstones.clear()
-        self._changed_scope_ids.clear()
-
-    def _store_rows(self, table: SyncedTable, rows_by_id: dict[UUID, Row]) -> None:
-        stored_ids = self._stored_ids[table]
-        updated_rows = [rows_by_id.pop(record_id) for record_id in rows_by_id.keys() & stored_ids]
-        insert_rows(self.session, table.sql_table, list(rows_by_id.values()))
-        update_rows(self.session, table.sql_table, updated_rows)
-        stored_ids.update(rows_by_id)
-
     def _delete_rows(self, table: SyncedTable, rows: list[Row]) -> None:
-        """Cascade with one query per reference, however many `rows` there are."""
-        if not rows:
-            return
-        record_ids = {row["id"] for row in rows}
-        self._deleted_ids[table].update(record_ids)
         for row in rows:
-            self._rows[table][row["id"]] = None
+            self._tables[table].delete_row(row)
             self.write_tombstone(table, row)
-        for referring_table, reference in INCOMING_REFERENCES[table]:
-            referring_rows = self._find_referring_rows(
-                referring_table, reference.column, record_ids
-            )
+        for referring_table, reference, referring_rows in self._find_referring_rows(table, rows):
             if reference.is_parent:
                 self._delete_rows(referring_table, referring_rows)
             else:
@@ -157,28 +127,15 @@ class RecordBatch:
                     self.write_row(referring_table, {**row, reference.column: None})
 
     def _find_referring_rows(
-        self, table: SyncedTable, column: str, target_ids: set[UUID]
-    ) -> list[Row]:
-        self._load_query_rows(table, build_rows_query(table, column), bind_ids(target_ids))
-        return [row for row in self._rows[table].values() if row and row[column] in target_ids]
-
-    def _load_query_rows(
-        self, table: SyncedTable, query: Query, parameters: dict[str, Any]
-    ) -> None:
-        self._cache_rows(table, map(dict, self.session.execute(query, parameters).mappings()))
-
-    def _cache_rows(self, table: SyncedTable, rows: Iterable[Row]) -> None:
-        """Keep the stored `rows`, except those that this batch has changed or deleted."""
-        for row in rows:
-            self._rows[table].setdefault(row["id"], row)
-            self._stored_ids[table].add(row["id"])
-
-    def _cache_tombstones(self, rows: list[Row]) -> None:
-        self._tombstone_keys.update(
-            (row["scope_id"], row["table_name"], row["record_id"]) for row in rows
-        )
+        self, table: SyncedTable, rows: list[Row]
+    ) -> Iterator[tuple[SyncedTable, Reference, list[Row]]]:
+        """Take at most one query per reference, however many `rows` there are."""
+        record_ids = {row["id"] for row in rows}
+        for referring_table, reference in INCOMING_REFERENCES[table]:
+            values_by_column = {reference.column: record_ids}
+            if referring_rows := self.find_rows_matching_any(referring_table, values_by_column):
+                yield referring_table, reference, referring_rows
 
     def _increment_version(self, scope_id: str) -> int:
-        self._changed_scope_ids.add(scope_id)
         self._versions[scope_id] += 1
         return self._versions[scope_id]

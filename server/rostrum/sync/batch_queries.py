@@ -2,7 +2,7 @@
 
 from functools import cache
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import ARRAY, any_, bindparam, select, update
 
 from rostrum.core.database import Query, match_any_id
 from rostrum.models.base import Model
@@ -19,14 +19,20 @@ SET_VERSION_STATEMENT = (
     .where(SCOPES.c.id == bindparam("scope_id"))
     .values(version=bindparam("new_version"))
 )
-TOMBSTONES_QUERY = select(TOMBSTONES).where(match_any_id(TOMBSTONES.c.record_id))
+TOMBSTONES_QUERY = select(TOMBSTONES.c.record_id, TOMBSTONES.c.scope_id).where(
+    match_any_id(TOMBSTONES.c.record_id), TOMBSTONES.c.table_name == bindparam("table_name")
+)
 
 
 @cache
-def build_rows_query(table: SyncedTable, column: str) -> Query:
-    return select(table.sql_table).where(match_any_id(table.sql_table.c[column]))
+def build_rows_query(table: SyncedTable) -> Query:
+    return select(table.sql_table).where(match_any_id(table.sql_table.c.id))
 
 
 @cache
-def build_filter_query(table: SyncedTable, *columns: str) -> Query:
-    return select(table.sql_table).filter_by(**{column: bindparam(column) for column in columns})
+def build_filter_query(table: SyncedTable, column_names: tuple[str, ...]) -> Query:
+    """Each column has a parameter of its name, which takes a list of values."""
+    columns = (table.sql_table.c[name] for name in column_names)
+    return select(table.sql_table).where(
+        *(column == any_(bindparam(column.name, type_=ARRAY(column.type))) for column in columns)
+    )

@@ -2,7 +2,7 @@
 
 import reprlib
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -58,6 +58,10 @@ def group_payloads(pending_changes: Sequence[PendingChange]) -> dict[SyncedTable
         if table and isinstance(pending_change["payload"], dict):
             payloads_by_table[table].append(pending_change["payload"])
     return payloads_by_table
+
+
+def filter_changes(changes: Iterable[Change], table: SyncedTable, operation: str) -> list[Change]:
+    return [change for change in changes if change.table is table and change.operation == operation]
 
 
 def validate_fields(adapter: TypeAdapter[Any], fields: object) -> Row:

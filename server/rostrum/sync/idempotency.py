@@ -1,11 +1,12 @@
 """Recognizes a repeated update by its change id."""
 
+from collections.abc import Iterable
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 
-from rostrum.core.bulk_writes import insert_rows
-from rostrum.core.query_pipeline import SendQuery
+from rostrum.core.query_pipeline import send_statement
 from rostrum.models.base import Model
 from rostrum.sync.batch import RecordBatch
 from rostrum.sync.declarations import Row
@@ -20,27 +21,24 @@ STORED_IDS_QUERY = select(KEYS.c.change_id).where(
 class AppliedUpdates:
     """The change ids of a user's applied updates. `batch` must have locked the user's scope."""
 
-    def __init__(self, batch: RecordBatch, user_id: UUID) -> None:
+    def __init__(self, batch: RecordBatch, user_id: UUID, change_ids: list[str]) -> None:
+        """Only `change_ids` are looked up."""
         self._batch = batch
         self._user_id = user_id
-        self._stored_ids: set[str] = set()
-        self._new_ids: set[str] = set()
+        self._stored_rows: Iterable[Row] = []
+        if change_ids:
+            parameters = {"user_id": user_id, "change_ids": change_ids}
+            self._stored_rows = send_statement(batch.session, STORED_IDS_QUERY, parameters)
 
-    def load_ids(self, send_query: SendQuery, change_ids: list[str]) -> None:
-        def cache_ids(rows: list[Row]) -> None:
-            self._stored_ids.update(row["change_id"] for row in rows)
-
-        send_query(
-            STORED_IDS_QUERY, {"user_id": self._user_id, "change_ids": change_ids}, cache_ids
-        )
+    @cached_property
+    def _change_ids(self) -> set[str]:
+        return {row["change_id"] for row in self._stored_rows}
 
     def __contains__(self, change_id: str) -> bool:
-        return change_id in self._stored_ids or change_id in self._new_ids
+        return change_id in self._change_ids
 
     def add(self, change_id: str) -> None:
-        self._new_ids.add(change_id)
-
-    def flush(self) -> None:
-        shared_values = {"user_id": self._user_id, "created_at": self._batch.current_time}
-        rows = [{**shared_values, "change_id": change_id} for change_id in self._new_ids]
-        insert_rows(self._batch.session, KEYS, rows)
+        self._change_ids.add(change_id)
+        created_at = self._batch.current_time
+        row = {"user_id": self._user_id, "change_id": change_id, "created_at": created_at}
+        self._batch.insert_unsynced_row(KEYS, row)

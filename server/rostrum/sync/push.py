@@ -1,166 +1,59 @@
 """Applies pushed changes in order, each with its own result."""
 
 from collections.abc import Sequence
-from typing import Literal
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from rostrum.core.errors import ForbiddenError, NotFoundError, RostrumError
-from rostrum.core.query_pipeline import SendQuery, open_pipeline
-from rostrum.sync.batch import RecordBatch
-from rostrum.sync.changes import Change, group_payloads, parse_change
-from rostrum.sync.declarations import Row
-from rostrum.sync.idempotency import AppliedUpdates
-from rostrum.sync.merge import build_updated_row
-from rostrum.sync.references import ReferenceResolver
+from rostrum.core.errors import RostrumError
+from rostrum.core.query_pipeline import open_pipeline
+from rostrum.sync.change_processor import ChangeProcessor
+from rostrum.sync.changes import Change, parse_change
 from rostrum.sync.schemas import ChangeResult, PendingChange, PushResponse
-from rostrum.sync.scopes import (
-    build_scope_id,
-    get_readable_scope_ids,
-    get_roles_by_club_id,
-    list_scope_ids,
-)
-from rostrum.sync.table_writers import write_pushed_row
-from rostrum.sync.tables import USERS
-from rostrum.sync.write_rules import WriteRequest
 
-Status = Literal["applied", "superseded"]
-
-
-class ChangeProcessor:
-    """Holds the locks, roles and rows of one push."""
-
-    def __init__(
-        self, session: Session, user_id: UUID, pending_changes: Sequence[PendingChange]
-    ) -> None:
-        self._payloads_by_table = group_payloads(pending_changes)
-        self._update_ids = [change["id"] for change in pending_changes if change["op"] == "update"]
-        self._user_id = user_id
-        self._user_scope_id = build_scope_id("user", user_id)
-        # A change to `users` can rename the user's memberships.
-        if any(table.scope_kind != "user" or table is USERS for table in self._payloads_by_table):
-            self.batch = RecordBatch(session, get_readable_scope_ids(session, user_id=user_id))
-            # Read under the lock, so that a concurrent role change is ordered before or after.
-            self._roles_by_club_id = get_roles_by_club_id(session, user_id=user_id)
-        else:
-            self.batch = RecordBatch(session, [self._user_scope_id])
-            self._roles_by_club_id = {}
-        readable_scope_ids = list_scope_ids(user_id, self._roles_by_club_id)
-        self._writable_scope_ids = set(filter(self.batch.has_scope, readable_scope_ids))
-        self._references = ReferenceResolver(self.batch)
-        self._applied_updates = AppliedUpdates(self.batch, user_id)
-
-    def load_rows(self, send_query: SendQuery) -> None:
-        """Load what `apply_change` reads."""
-        for table, payloads in self._payloads_by_table.items():
-            self._references.load_rows(send_query, table, payloads)
-        if self._update_ids:
-            self._applied_updates.load_ids(send_query, self._update_ids)
-
-    def apply_change(self, change: Change) -> Status:
-        """Apply `change` to the batch, or raise a RostrumError and leave the batch unchanged."""
-        scope_id = self._get_scope_id(change)
-        row = self.batch.get_row(change.table, change.record_id) or {}
-        if self.batch.has_tombstone(change.table, scope_id, change.record_id):
-            return "applied" if change.operation == "delete" else "superseded"
-        if change.operation == "update" and change.id in self._applied_updates:
-            return "applied"
-
-        if not self._is_authorized(change, scope_id, row):
-            message = f"user may not {change.operation} {change.table.name} {change.record_id}"
-            raise ForbiddenError("forbidden", message)
-        if change.operation == "insert":
-            return self._apply_insert(change, scope_id, row)
-        if change.operation == "update":
-            return self._apply_update(change, row)
-        return self._apply_delete(change, scope_id, row)
-
-    def flush(self) -> None:
-        self._applied_updates.flush()
-        self.batch.flush()
-
-    def _apply_insert(self, change: Change, scope_id: str, row: Row) -> Status:
-        if not row:
-            new_row = change.values
-            new_row["scope_id"] = scope_id
-            self._references.resolve_row(change.table, new_row, row)
-            write_pushed_row(self.batch, change.table, new_row)
-        return "applied"
-
-    def _apply_update(self, change: Change, row: Row) -> Status:
-        if not row:
-            message = f"{change.table.name} {change.record_id} does not exist"
-            raise NotFoundError("record_not_found", message)
-        new_row = build_updated_row(change, row, now=self.batch.current_time)
-        if new_row is None:
-            return "superseded"
-        self._references.resolve_row(change.table, new_row, row)
-        write_pushed_row(self.batch, change.table, new_row)
-        self._applied_updates.add(change.id)
-        return "applied"
-
-    def _apply_delete(self, change: Change, scope_id: str, row: Row) -> Status:
-        if row:
-            self._references.release_row(change.table, row)
-            self.batch.delete_row(change.table, row)
-        else:
-            # The tombstone supersedes an insert of this record that is still in transit.
-            self.batch.write_tombstone(change.table, {"id": change.record_id, "scope_id": scope_id})
-        return "applied"
-
-    def _get_scope_id(self, change: Change) -> str:
-        scope_id = self._user_scope_id
-        if change.club_id:
-            scope_id = build_scope_id(change.table.scope_kind, change.club_id)
-        if scope_id not in self._writable_scope_ids:
-            raise ForbiddenError("forbidden", f"user has no access to scope {scope_id}")
-        return scope_id
-
-    def _is_authorized(self, change: Change, scope_id: str, row: Row) -> bool:
-        if row and row["scope_id"] != scope_id:
-            return False
-        if change.table.write_rule is None:
-            return True
-        request = WriteRequest(
-            operation=change.operation,
-            user_id=self._user_id,
-            role=self._roles_by_club_id[change.club_id] if change.club_id else None,
-            row=row,
-            field_names=change.get_updated_field_names(),
-            payload=change.payload,
-        )
-        return change.table.write_rule(request)
+# Python parses the first chunk of changes while PostgreSQL looks up the rows of the whole push.
+CHUNK_SIZE = 200
+# PostgreSQL writes the rows of this many changes while Python applies the next ones.
+CHANGES_PER_WRITE = 100
 
 
 def build_rejection(change_id: str, error: RostrumError) -> ChangeResult:
     return {"id": change_id, "status": "rejected", "code": error.code, "message": error.message}
 
 
-def push_changes(
-    session: Session, *, user_id: UUID, pending_changes: Sequence[PendingChange]
-) -> PushResponse:
-    """Return one result per change, in the order of `pending_changes`."""
-    processor = ChangeProcessor(session, user_id, pending_changes)
+def process_changes(
+    processor: ChangeProcessor, user_id: UUID, pending_changes: Sequence[PendingChange]
+) -> list[ChangeResult]:
     now = processor.batch.current_time
     changes_by_index: dict[int, Change] = {}
     results_by_index: dict[int, ChangeResult] = {}
+    for index, pending_change in enumerate(pending_changes):
+        try:
+            changes_by_index[index] = parse_change(pending_change, user_id=user_id, now=now)
+        except RostrumError as error:
+            results_by_index[index] = build_rejection(pending_change["id"], error)
 
-    # PostgreSQL looks up the rows while the changes are validated.
-    with open_pipeline(session) as send_query:
-        processor.load_rows(send_query)
-        for index, pending_change in enumerate(pending_changes):
-            try:
-                changes_by_index[index] = parse_change(pending_change, user_id=user_id, now=now)
-            except RostrumError as error:
-                results_by_index[index] = build_rejection(pending_change["id"], error)
-
+    processor.load_related_rows(changes_by_index.values())
     for index, change in changes_by_index.items():
         try:
             results_by_index[index] = {"id": change.id, "status": processor.apply_change(change)}
         except RostrumError as error:
             results_by_index[index] = build_rejection(change.id, error)
-    processor.flush()
+        if (index + 1) % CHANGES_PER_WRITE == 0:
+            processor.batch.flush_rows()
+    return [results_by_index[index] for index in range(len(pending_changes))]
 
-    results = [results_by_index[index] for index in range(len(pending_changes))]
-    return PushResponse.model_construct(results=results, server_time=now)
+
+def push_changes(
+    session: Session, *, user_id: UUID, pending_changes: Sequence[PendingChange]
+) -> str:
+    """Return a `PushResponse` as JSON text, with the results in the order of `pending_changes`."""
+    results = []
+    with open_pipeline(session):
+        processor = ChangeProcessor(session, user_id, pending_changes)
+        for start_index in range(0, len(pending_changes), CHUNK_SIZE):
+            chunk = pending_changes[start_index : start_index + CHUNK_SIZE]
+            results += process_changes(processor, user_id, chunk)
+        processor.batch.flush()
+        now = processor.batch.current_time
+        return PushResponse.model_construct(results=results, server_time=now).model_dump_json()

@@ -13,9 +13,11 @@ router = create_authenticated_router(prefix="/sync", tag="sync")
 def push_changes(
     body: PushRequest, identity: CurrentIdentity, session: DatabaseSession
 ) -> Response:
-    response = push.push_changes(session, user_id=identity.user_id, pending_changes=body.changes)
+    response_json = push.push_changes(
+        session, user_id=identity.user_id, pending_changes=body.changes
+    )
     session.commit()
-    return Response(response.model_dump_json(), media_type="application/json")
+    return Response(response_json, media_type="application/json")
 
 
 @router.get("/pull", response_model=PullResponse)

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
+from rostrum.core.query_pipeline import send_statement
 from rostrum.models.clubs import Membership
 from rostrum.models.sync import DataEpoch, Scope
 
@@ -18,6 +19,9 @@ LEDGER_ROLES = ("admin", "treasurer")
 EPOCH_QUERY = select(DataEpoch.id)
 ROLES_QUERY = select(Membership.club_id, Membership.role).where(
     Membership.user_id == bindparam("user_id")
+)
+MEMBERS_QUERY = select(Membership.user_id, Membership.role).where(
+    Membership.club_id == bindparam("club_id")
 )
 SCOPE_VERSIONS_QUERY = select(Scope.id, Scope.version).where(
     Scope.id == any_(bindparam("scope_ids"))
@@ -39,7 +43,8 @@ def get_data_epoch(session: Session) -> UUID:
 
 
 def get_roles_by_club_id(session: Session, *, user_id: UUID) -> dict[UUID, str]:
-    return {row.club_id: row.role for row in session.execute(ROLES_QUERY, {"user_id": user_id})}
+    memberships = send_statement(session, ROLES_QUERY, {"user_id": user_id})
+    return {membership["club_id"]: membership["role"] for membership in memberships}
 
 
 def list_scope_ids(user_id: UUID, roles_by_club_id: Mapping[UUID, str]) -> list[str]:
@@ -59,7 +64,5 @@ def get_reader_ids(session: Session, *, scope_id: str) -> list[UUID]:
     kind, owner_id = parse_scope_id(scope_id)
     if kind == "user":
         return [owner_id]
-    query = select(Membership.user_id).where(Membership.club_id == owner_id)
-    if kind == "ledger":
-        query = query.where(Membership.role.in_(LEDGER_ROLES))
-    return list(session.scalars(query))
+    members = send_statement(session, MEMBERS_QUERY, {"club_id": owner_id})
+    return [item["user_id"] for item in members if kind == "club" or item["role"] in LEDGER_ROLES]

@@ -3,10 +3,19 @@
 from collections.abc import Callable
 from uuid import uuid4
 
-from rostrum.models.notifications import OutboxEntry
+from rostrum.models.base import Model
 from rostrum.sync.batch import RecordBatch
 from rostrum.sync.declarations import Row, SyncedTable
 from rostrum.sync.tables import CLUB_TASKS, GEAR_ITEMS, MEMBERSHIPS, MESSAGES, RSVPS, USERS
+
+OUTBOX_ENTRIES = Model.metadata.tables["outbox_entries"]
+UNIQUE_COLUMNS = {GEAR_ITEMS: ("owner_id", "code"), RSVPS: ("club_event_id", "user_id")}
+
+
+def find_duplicates(batch: RecordBatch, table: SyncedTable, rows: list[Row]) -> list[Row]:
+    """Return the rows whose values in the table's `UNIQUE_COLUMNS` all occur in `rows`."""
+    values_by_column = {column: {row[column] for row in rows} for column in UNIQUE_COLUMNS[table]}
+    return batch.find_rows_matching_any(table, values_by_column)
 
 
 def write_user(batch: RecordBatch, row: Row) -> None:
@@ -21,16 +30,14 @@ def write_user(batch: RecordBatch, row: Row) -> None:
 def write_gear_item(batch: RecordBatch, row: Row) -> None:
     """Give a new item another code when an item of the same owner already has its code."""
     is_new = batch.get_row(GEAR_ITEMS, row["id"]) is None
-    is_duplicate = is_new and batch.find_rows(
-        GEAR_ITEMS, owner_id=row["owner_id"], code=row["code"]
-    )
+    is_duplicate = is_new and find_duplicates(batch, GEAR_ITEMS, [row])
     batch.write_row(GEAR_ITEMS, {**row, "code": f"rcm:{uuid4()}"} if is_duplicate else row)
 
 
 def write_rsvp(batch: RecordBatch, row: Row) -> None:
     """Keep only the latest answer when several devices of one member answer an event."""
     batch.write_row(RSVPS, row)
-    rsvps = batch.find_rows(RSVPS, club_event_id=row["club_event_id"], user_id=row["user_id"])
+    rsvps = find_duplicates(batch, RSVPS, [row])
     rsvps.sort(key=lambda rsvp: (rsvp["updated_at"], rsvp["id"] == row["id"]))
     for outdated_rsvp in rsvps[:-1]:
         batch.delete_row(RSVPS, outdated_rsvp)
@@ -45,7 +52,13 @@ def write_club_task(batch: RecordBatch, row: Row) -> None:
 def write_message(batch: RecordBatch, row: Row) -> None:
     """Queue the push notification of a new message in the message's transaction."""
     if batch.get_row(MESSAGES, row["id"]) is None:
-        batch.session.add(OutboxEntry(message_id=row["id"], next_attempt_at=batch.current_time))
+        entry = {
+            "message_id": row["id"],
+            "last_sent_token": "",
+            "failure_count": 0,
+            "next_attempt_at": batch.current_time,
+        }
+        batch.insert_unsynced_row(OUTBOX_ENTRIES, entry)
     batch.write_row(MESSAGES, row)
 
 

@@ -1,6 +1,12 @@
-from sqlalchemy import Text, cast, exists, select
+from sqlalchemy import Text, cast, exists, func, select
 
 from rostrum.models.base import Model
+
+TERMINATION_TIMEOUT_MS = 5000
+
+
+def terminate_backend(session, process_id):
+    session.execute(select(func.pg_terminate_backend(process_id, TERMINATION_TIMEOUT_MS)))
 
 
 def find_tables_containing(session, value):

@@ -1,28 +1,26 @@
 """The steps of a push that use psycopg directly, without SQLAlchemy's error handling."""
 
 import pytest
-from sqlalchemy import func, select
 
-from rostrum.sync import batch, push
+from rostrum.core import bulk_writes
+from rostrum.core.query_pipeline import get_driver_connection, send_statement
+from rostrum.sync import batch, cached_table
+from tests.support.database import terminate_backend
 from tests.support.factories import build_change, build_record
 from tests.support.responses import get_error
 
-TERMINATION_TIMEOUT_MS = 5000
 
-
-@pytest.fixture(params=[(push, "open_pipeline"), (batch, "insert_rows")], ids=["lookup", "insert"])
+@pytest.fixture(params=[batch, cached_table, bulk_writes], ids=["lock", "lookup", "insert"])
 def failed_response(request, user, session):
-    """The response to a push whose database connection is terminated before one step."""
-    module, function_name = request.param
-    run_step = getattr(module, function_name)
+    """The response to a push whose connection is terminated before a module's first statement."""
 
-    def terminate_and_run_step(push_session, *arguments):
-        process_id = push_session.scalar(select(func.pg_backend_pid()))
-        session.execute(select(func.pg_terminate_backend(process_id, TERMINATION_TIMEOUT_MS)))
-        return run_step(push_session, *arguments)
+    def terminate_and_send(push_session, *arguments):
+        monkeypatch.undo()
+        terminate_backend(session, get_driver_connection(push_session).info.backend_pid)
+        return send_statement(push_session, *arguments)
 
     with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.setattr(module, function_name, terminate_and_run_step)
+        monkeypatch.setattr(request.param, "send_statement", terminate_and_send)
         change = build_change("cars", "insert", build_record("cars"))
         return user.send_request("POST", "/sync/push", {"changes": [change]})
 
