@@ -136,6 +136,24 @@ test('lets the only member delete the club', async ({ account, member, club, ope
   await expect(getButton(page, 'Create your first club')).toBeVisible();
 });
 
+test('keeps the club when the others go while Leave club is open', async ({
+  account,
+  member,
+  club,
+  openClub,
+}) => {
+  await club.setRole(member, 'admin');
+  const page = await openClub(account, 'Members');
+  await chooseMenuItem(page, 'Leave club');
+  await club.removeMember(member);
+  await expect(page.getByText(member.user.displayName)).toHaveCount(0);
+
+  await pressButton(page, 'Leave club');
+
+  await expect(page.getByRole('dialog')).toContainText("You're the only member now");
+  expect(await account.pullRecords('clubs')).toHaveLength(1);
+});
+
 test('does not let the last admin leave', async ({ account, openClub }) => {
   const page = await openClub(account, 'Members');
 

@@ -40,6 +40,8 @@ export const ERROR_MESSAGES = {
 
   invalid_invite_code: "That code doesn't match a club. Check it with a club admin.",
   last_admin: 'A club needs an admin. Make another member an admin first.',
+  only_member:
+    "You're the only member now, so leaving would delete the club. To do that, choose Delete club in the menu.",
   member_not_found: 'That driver is no longer in the club.',
   club_limit_exceeded: 'You can be in up to 20 clubs.',
 };

@@ -24,7 +24,7 @@ def request_deletion(session: Session, *, user_id: UUID) -> None:
 
     # Read again under the lock, to include a club that was joined meanwhile.
     for club_id in get_roles_by_club_id(session, user_id=user_id):
-        leave_club(session, club_id=club_id, user_id=user_id)
+        leave_club(session, club_id=club_id, user_id=user_id, keep_club=False)
     if user := batch.get_row(USERS, user_id):
         batch.write_row(USERS, {**user, "deletion_requested_at": batch.current_time})
         batch.flush()

@@ -102,8 +102,8 @@ def remove_member(session: Session, *, club_id: UUID, user_id: UUID, admin_id: U
         replace_invite_code(session, club_id=club_id)
 
 
-def leave_club(session: Session, *, club_id: UUID, user_id: UUID) -> None:
-    """End the user's membership, if any. A club is deleted with its only member."""
+def leave_club(session: Session, *, club_id: UUID, user_id: UUID, keep_club: bool) -> None:
+    """End the user's membership, if any. The only member deletes the club, unless `keep_club`."""
     batch = lock_club(session, club_id=club_id, user_id=user_id)
     membership = find_membership(batch, club_id=club_id, user_id=user_id)
     if membership is None:
@@ -112,6 +112,8 @@ def leave_club(session: Session, *, club_id: UUID, user_id: UUID) -> None:
         require_other_admin(batch, membership)
         delete_membership(batch, membership)
         batch.flush()
+    elif keep_club:
+        raise ConflictError("only_member", f"user {user_id} is the only member of club {club_id}")
     else:
         delete_club(session, club_id=club_id)
         publish_record_changes(session, user_ids=[user_id])

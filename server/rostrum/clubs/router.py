@@ -1,4 +1,7 @@
+from typing import Annotated
 from uuid import UUID
+
+from fastapi import Query
 
 from rostrum.auth.dependencies import CurrentIdentity, create_authenticated_router
 from rostrum.auth.rate_limits import limit_failures
@@ -12,6 +15,10 @@ from rostrum.clubs.schemas import (
 )
 from rostrum.core.dependencies import ClientAddress, DatabaseSession
 from rostrum.sync.records.clubs import ClubRecord, LedgerEntryRecord
+
+KeepClub = Annotated[
+    bool, Query(alias="keepClub", description="Refuse the only member instead of deleting the club")
+]
 
 router = create_authenticated_router(prefix="/clubs", tag="clubs")
 
@@ -82,11 +89,16 @@ def change_role(
 
 @router.delete("/{club_id}/members/{user_id}", status_code=204)
 def remove_member(
-    club_id: UUID, user_id: UUID, identity: CurrentIdentity, session: DatabaseSession
+    club_id: UUID,
+    user_id: UUID,
+    identity: CurrentIdentity,
+    session: DatabaseSession,
+    *,
+    keep_club: KeepClub = False,
 ) -> None:
     """The caller's own id leaves the club. The only member deletes the club by leaving."""
     if user_id == identity.user_id:
-        memberships.leave_club(session, club_id=club_id, user_id=user_id)
+        memberships.leave_club(session, club_id=club_id, user_id=user_id, keep_club=keep_club)
     else:
         memberships.remove_member(
             session, club_id=club_id, user_id=user_id, admin_id=identity.user_id

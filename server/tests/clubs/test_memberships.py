@@ -143,6 +143,12 @@ def test_two_admins_cannot_remove_or_demote_each_other(session, club, method, bo
     assert sorted(response.status_code for response in responses) == [204, 403]
 
 
+def test_only_member_is_refused_with_keep_club(club):
+    path = f"{club.get_member_path(club.admin)}?keepClub=true"
+
+    assert get_error(club.admin.send_request("DELETE", path)) == (409, "only_member")
+
+
 def test_only_member_deletes_the_club_by_leaving(session, club):
     event = club.insert_record("clubEvents")
     club.insert_record("rsvps", clubEventId=event["id"])

@@ -32,9 +32,13 @@ const getMemberUrl = ({ clubId, userId }) => `/clubs/${clubId}/members/${userId}
 export const changeMemberRole = (member, role) =>
   sendAndSync({ method: 'patch', url: getMemberUrl(member), data: { role } });
 
-/** Removing oneself is leaving, and the server deletes a club whose only member leaves. */
+/** The server deletes a club whose only member removes themselves. */
 export const removeMember = (member) =>
   sendAndSync({ method: 'delete', url: getMemberUrl(member) });
+
+/** Fails for the only member, because this phone's member list can be out of date. */
+export const leaveClub = (member) =>
+  sendAndSync({ method: 'delete', url: getMemberUrl(member), params: { keepClub: true } });
 
 const requestInviteCode =
   (method, clubId) =>
