@@ -104,6 +104,14 @@ test('settings with a long name', async ({ createAccount, openDevice }) => {
   await captureScreen(page, 'settings-sign-out');
 });
 
+test('sync status with a server error', async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await page.route('**/sync/pull*', (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await pressButton(page, 'Sync unavailable');
+  await captureScreen(page, 'sync-status-server-error');
+});
+
 test('sync status', async ({ account, openDevice }) => {
   const session = await account.insertRecord('timingSessions', { label: 'Endurance final' });
   const page = await openDevice(account);

@@ -1,4 +1,5 @@
 import { buildLapRecords, buildRecord } from '../../dev/recordFactory';
+import { buildHttpError } from '../../dev/standIns/memoryServer';
 import { selectQueue } from '../../src/store/records/recordSelectors';
 import {
   buildInsert,
@@ -23,6 +24,17 @@ test('shows an offline edit at once and counts it as pending', async () => {
 
   expect(device.getRecords('cars')).toMatchObject([{ name: 'Buggy 8', photoPaths: [] }]);
   expect(selectSyncSummary(device.getState()).message).toBe('Offline · 1 change pending');
+});
+
+test('does not call a server error offline', async () => {
+  const { server, device } = await createAccountWithDevice();
+  jest
+    .spyOn(server.routes, 'get /sync/pull')
+    .mockRejectedValue(buildHttpError(503, 'database_unavailable'));
+
+  await device.syncNow();
+
+  expect(selectSyncSummary(device.getState()).message).toBe('Sync unavailable');
 });
 
 test('sends the queue when the connection returns', async () => {

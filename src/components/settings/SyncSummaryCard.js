@@ -15,11 +15,17 @@ import IconCircle from '../ui/IconCircle';
 import ProgressBar from '../ui/ProgressBar';
 import Text from '../ui/Text';
 
+const OFFLINE_ADVICE =
+  'Keep working. Changes are saved on this phone and sent when the signal is back.';
+const SERVER_ERROR_ADVICE =
+  "The problem is on Rostrum's side. Keep working. Changes are saved on this phone and sent when it's fixed.";
+
 /** `actions` replace the "Sync now" button. */
 const SyncSummaryCard = ({ actions }) => {
   const dispatch = useDispatch();
   const { status, message } = useSelector(selectSyncSummary, shallowEqual);
-  const { isOffline, lastSyncedAt, pullProgress, uploadProgress } = useSelector(selectSyncState);
+  const { isOffline, hasServerError, lastSyncedAt, pullProgress, uploadProgress } =
+    useSelector(selectSyncState);
   const { runAction, isRunning } = useAsyncAction(() => dispatch(syncNow()));
   const progress = uploadProgress?.fraction ?? pullProgress;
 
@@ -32,7 +38,7 @@ const SyncSummaryCard = ({ actions }) => {
         </Text>
         {isOffline && status !== 'failed' && (
           <Text color="secondaryText" align="center">
-            Keep working. Changes are saved on this phone and sent when the signal is back.
+            {hasServerError ? SERVER_ERROR_ADVICE : OFFLINE_ADVICE}
           </Text>
         )}
         {lastSyncedAt && (

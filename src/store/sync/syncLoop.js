@@ -61,15 +61,16 @@ export const createSyncLoop = (context) => {
     if (pushFailure) isPushBackingOff = true;
     try {
       await pullChanges(context);
-    } catch {
+    } catch (error) {
       disconnectSocket();
-      if (!signal.aborted) store.dispatch(syncStateChanged({ isOffline: true }));
+      const hasServerError = error.status >= 500;
+      if (!signal.aborted) store.dispatch(syncStateChanged({ isOffline: true, hasServerError }));
       return;
     }
     if (signal.aborted) return;
     if (pushFailure) countFailedAttempt(context, pushFailure);
     const lastSyncedAt = new Date(services.clock.getWallTimeMs()).toISOString();
-    store.dispatch(syncStateChanged({ isOffline: false, lastSyncedAt }));
+    store.dispatch(syncStateChanged({ isOffline: false, hasServerError: false, lastSyncedAt }));
     connectSocket();
   };
 

@@ -17,7 +17,9 @@ const syncSlice = createSlice({
     checkpoint: INITIAL_CHECKPOINT,
     // The readable scope ids. Null until the first pull since the app started.
     scopes: null,
+    // Whether the last pull failed, and whether it did so with a 5xx response.
     isOffline: false,
+    hasServerError: false,
     lastSyncedAt: null,
     areDeferredTablesLoaded: false,
     // Fraction from 0 to 1 during a pull of several pages, otherwise null.

@@ -7,6 +7,7 @@ export const selectSyncSummary = (state) => {
   const failedCount = selectFailedChanges(state).length;
   const pendingCount = selectPendingChanges(state).length;
   const pendingText = pendingCount > 0 && `${formatCount(pendingCount, 'change')} pending`;
+  const offlineText = sync.isOffline && (sync.hasServerError ? 'Sync unavailable' : 'Offline');
 
   if (sync.hasStorageWriteFailed) {
     return { status: 'failed', message: "Can't save on this phone · Free up some space" };
@@ -18,10 +19,10 @@ export const selectSyncSummary = (state) => {
     const failedText = `${formatCount(failedCount, 'change')} didn't sync`;
     return {
       status: 'failed',
-      message: joinDetails(sync.isOffline && 'Offline', failedText, pendingText),
+      message: joinDetails(offlineText, failedText, pendingText),
     };
   }
-  if (sync.isOffline) return { status: 'offline', message: joinDetails('Offline', pendingText) };
+  if (offlineText) return { status: 'offline', message: joinDetails(offlineText, pendingText) };
   if (sync.pullProgress !== null || !sync.checkpoint.hasCompletedPull) {
     const percentText = sync.pullProgress !== null && `${Math.round(sync.pullProgress * 100)}%`;
     return { status: 'receiving', message: joinDetails('Getting your records', percentText) };
