@@ -12,7 +12,7 @@ import {
 } from './plainListNumbers';
 import { createLineError, isSummaryLabel } from './sourceText';
 import { resolveSpacedCommas } from './spacedCommas';
-import { convertTimesOfDayToTitles } from './timeOfDayTitles';
+import { convertTimesOfDayToTitles, readTimeInTitle } from './timeOfDayTitles';
 import { containsTime, parseTimeText } from './timeText';
 
 const BLANK_OR_RULE = /^[\s,;|"'=_*`:–—-]*$/;
@@ -67,6 +67,8 @@ const readEntries = (lines) =>
     const value = text.trim();
     if (BLANK_OR_RULE.test(value) || isSummaryLine(value)) return [];
     if (isTitleLine(value)) return { lineNumber, value };
+    const timeInTitle = readTimeInTitle({ lineNumber, value });
+    if (timeInTitle) return { lineNumber, value, timeInTitle };
     return { lineNumber, value, row: readPlainListLine({ lineNumber, text: value }) };
   });
 

@@ -21,17 +21,19 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const INVISIBLE_CHARACTERS = /[\uFEFF\u200B-\u200F\u2060]/g;
 // No-break spaces, and the full-width digits, point and colon.
 const COMPATIBILITY_CHARACTERS = /[\u00A0\u2002-\u200A\u202F\u3000\uFF0E\uFF10-\uFF1A]+/g;
+// Chat apps and forums put a Markdown fence around pasted text.
+const BLANK_OR_FENCE = /^(```[a-z]*)?$/;
 const SUMMARY_LABEL =
   /^(total|sum|subtotal|grand total|result|best|fastest|slowest|worst|average|avg|mean|median|top|consistency|ideal gap|std)\b/i;
 
-/** Splits `text` into `{lineNumber, text}`. Blank lines are left out, and still counted. */
+/** Splits `text` into `{lineNumber, text}`. Blank lines and fences are left out, and still counted. */
 export const splitLines = (text) =>
   text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(COMPATIBILITY_CHARACTERS, (characters) => characters.normalize('NFKC'))
     .split(LINE_BREAK)
     .map((lineText, index) => ({ lineNumber: index + 1, text: lineText }))
-    .filter((line) => line.text.trim() !== '');
+    .filter((line) => !BLANK_OR_FENCE.test(line.text.trim()));
 
 /** Returns whether `text` starts with the name of a figure such as the best lap or the total. */
 export const isSummaryLabel = (text) => SUMMARY_LABEL.test(text);

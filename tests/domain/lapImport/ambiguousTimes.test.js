@@ -56,6 +56,9 @@ describe('a time of day', () => {
     ['19:30\n1 20.15\n2 19.8', '19:30'],
     ['10:30\nHeat 1\n20.15\n19.8', 'Heat 1'],
     ['Heat 1\n10:30\n20.15\n19.8', 'Heat 1'],
+    ['Heat 1 10:30\n20.15\n19.8', 'Heat 1 10:30'],
+    ['10:30 - Q2\n20.15\n19.8', '10:30 - Q2'],
+    ['A-main at 19:30\n1 20.15\n2 19.8', 'A-main at 19:30'],
   ])('is no lap in %j', (text, label) => {
     expect(parseLapTimes(text)).toMatchObject([{ label, lapTimesMs: [20150, 19800] }]);
   });
@@ -63,6 +66,13 @@ describe('a time of day', () => {
   test('starts another run after an earlier one', () => {
     expect(getLapTimes('10:30\n20.15\n19.8\n11:45\n21.3')).toEqual([[20150, 19800], [21300]]);
   });
+
+  test.each(['Heat 1 20:15\n19:80', 'Final 1:30\n1:20.5'])(
+    'in a title is rejected where it could also be a lap: %j',
+    (text) => {
+      expect(getImportError(text)).toMatchObject({ code: 'ambiguous_time_of_day', lineNumber: 1 });
+    },
+  );
 
   test.each(['20:15\n19.8\n21.3', '1:30\n20.15\n19.8', '10:30\n20:15\n19:80'])(
     'is rejected where it could also be a lap: %j',

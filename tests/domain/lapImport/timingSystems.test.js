@@ -21,6 +21,12 @@ describe('LapMonitor export', () => {
   const buildExport = (races, version = '1.0.0') =>
     JSON.stringify({ documentType: 'com.gyfx.LapMonitor.raceJsonData', version, races });
 
+  test('is read inside a Markdown fence', () => {
+    const text = ['```json', buildExport([buildRace('Q1')]), '```'].join('\n');
+
+    expect(parseLapTimes(text)).toMatchObject([{ lapTimesMs: [20150, 19800] }]);
+  });
+
   test('reads centiseconds, and counts neither the initial nor an ignored crossing as a lap', () => {
     expect(parseLapTimes(buildExport([buildRace('Q1')]))).toEqual([
       {
