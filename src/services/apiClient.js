@@ -91,9 +91,14 @@ export const createApiClient = ({ baseUrl, secureStore, adapter }) => {
     getCredentials: () => activeSession?.credentials ?? null,
 
     loadCredentials: async () => {
-      const credentials = JSON.parse(await secureStore.getItem(CREDENTIALS_KEY));
-      activeSession = credentials && { credentials };
-      return credentials;
+      try {
+        const credentials = JSON.parse(await secureStore.getItem(CREDENTIALS_KEY));
+        activeSession = credentials && { credentials };
+        return credentials;
+      } catch (error) {
+        // `error.message` can quote the tokens.
+        throw new CodedError('unreadable_credentials', `${CREDENTIALS_KEY}: ${error.name}`);
+      }
     },
 
     saveCredentials: async (credentials) => {

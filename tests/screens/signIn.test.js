@@ -119,3 +119,14 @@ describe('password reset', () => {
     expect(queryGarageHeading()).toBeOnTheScreen();
   });
 });
+
+test('the startup error leads to Sign-in when the tokens are unreadable', async () => {
+  const { server, device } = await createAccountWithDevice();
+  await device.services.secureStore.setItem('rostrum.v1.credentials', '{');
+  await renderApp(createTestServices(server, device.services));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in again' }));
+  await advanceTime(0);
+
+  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+});

@@ -2,7 +2,12 @@ import { registerAccount } from '../../dev/apiAccount';
 import { buildRecord } from '../../dev/recordFactory';
 import { buildHttpError } from '../../dev/standIns/memoryServer';
 import { selectAuth } from '../../src/store/auth/authSlice';
-import { restoreSignIn, signIn, signOut } from '../../src/store/auth/authThunks';
+import {
+  discardCredentials,
+  restoreSignIn,
+  signIn,
+  signOut,
+} from '../../src/store/auth/authThunks';
 import { importFile } from '../../src/store/localFiles';
 import { insertRecord } from '../../src/store/records/recordThunks';
 import { createAccountWithDevice, createDevice } from '../support/testDevice';
@@ -75,6 +80,28 @@ test('a sign-in with unreadable storage ends in the startup error', async () => 
   await device.dispatch(signIn(account));
 
   expect(getAuth(device).status).toBe('startupFailed');
+});
+
+test('the queue survives unreadable tokens and a new sign-in', async () => {
+  const { server, account, device } = await createDeviceWithPendingCar();
+  await device.services.secureStore.setItem('rostrum.v1.credentials', '{');
+  const restartedDevice = await restartDevice(server, device.services);
+
+  await restartedDevice.dispatch(discardCredentials());
+  await restartedDevice.dispatch(signIn(account));
+  await restartedDevice.syncNow();
+
+  expect(await account.pullRecords('cars')).toHaveLength(1);
+});
+
+test('unreadable refused tokens do not block a sign-in', async () => {
+  const { server, account } = await createAccountWithDevice();
+  const device = createDevice(server);
+  await device.services.secureStore.setItem('rostrum.v1.refusedTokens', '{');
+
+  await device.dispatch(signIn(account));
+
+  expect(getAuth(device).status).toBe('signedIn');
 });
 
 test('ignores a sign-in response that arrives after another user has signed in', async () => {

@@ -3,12 +3,13 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 
 import EmptyView from './EmptyView';
 
-const ErrorView = ({ title, message, onRetry }) => (
+const ErrorView = ({ title, message, onRetry, secondaryAction }) => (
   <EmptyView
     icon={faTriangleExclamation}
     title={title}
     message={message}
     action={{ label: 'Retry', icon: faRotateRight, onPress: onRetry }}
+    secondaryAction={secondaryAction}
   />
 );
 

@@ -10,7 +10,7 @@ const initialState = {
   status: 'starting',
   userId: null,
   deviceId: null,
-  // The server's reason for ending the previous session.
+  // Why the previous session ended, or why the start failed.
   errorCode: null,
   // The address of the user whose session the server ended, to prefill Sign-in.
   email: null,
@@ -22,7 +22,7 @@ const authSlice = createSlice({
   reducers: {
     signedIn: (_, { payload }) => ({ ...initialState, ...payload, status: 'signedIn' }),
     signedOut: (_, { payload }) => ({ ...initialState, ...payload, status: 'signedOut' }),
-    startupFailed: () => ({ ...initialState, status: 'startupFailed' }),
+    startupFailed: (_, { payload }) => ({ ...initialState, ...payload, status: 'startupFailed' }),
   },
 });
 

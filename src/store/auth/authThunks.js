@@ -25,13 +25,21 @@ export const restoreSignIn = () => async (dispatch, _, services) => {
       dispatch(signedOut());
       if (deviceId) resetDeviceServices(services);
     }
-  } catch {
-    dispatch(startupFailed());
+  } catch (error) {
+    dispatch(startupFailed({ errorCode: error.code }));
     return;
   }
   // After a failure the token is still stored, so the next start tries again.
   await eraseDeletedAccounts(services).catch(() => {});
 };
+
+/** Returns to Sign-in when the tokens are unreadable. The user's records and queue are kept. */
+export const discardCredentials =
+  () =>
+  async (dispatch, _, { api }) => {
+    await api.clearCredentials();
+    await dispatch(restoreSignIn());
+  };
 
 const authenticate =
   ({ url, data, isNewAccount }) =>
@@ -43,7 +51,8 @@ const authenticate =
 
     const deviceId = (await storage.getItem(DEVICE_ID_KEY)) ?? system.createId();
     await storage.setItem(DEVICE_ID_KEY, deviceId);
-    await removeRefusedToken(api, user.id);
+    // A refused token grants nothing, so a failure to remove it must not block the sign-in.
+    await removeRefusedToken(api, user.id).catch(() => {});
     await api.saveCredentials({ userId: user.id, ...tokens });
     try {
       await userSession.open({ userId: user.id, user, isNewAccount });
