@@ -31,8 +31,12 @@ def build_rows_query(table: SyncedTable) -> Query:
 
 @cache
 def build_filter_query(table: SyncedTable, column_names: tuple[str, ...]) -> Query:
-    """Each column has a parameter of its name, which takes a list of values."""
+    """Each column has a parameter of its name, which takes a list of values.
+
+    Only the first column's index is used. Without statistics, PostgreSQL can choose a worse one.
+    """
     columns = (table.sql_table.c[name] for name in column_names)
-    return select(table.sql_table).where(
-        *(column == any_(bindparam(column.name, type_=ARRAY(column.type))) for column in columns)
+    index_condition, *filters = (
+        column == any_(bindparam(column.name, type_=ARRAY(column.type))) for column in columns
     )
+    return select(table.sql_table).where(index_condition, *(item.is_(True) for item in filters))

@@ -9,7 +9,7 @@ from rostrum.sync.declarations import Row, SyncedTable
 from rostrum.sync.tables import CLUB_TASKS, GEAR_ITEMS, MEMBERSHIPS, MESSAGES, RSVPS, USERS
 
 OUTBOX_ENTRIES = Model.metadata.tables["outbox_entries"]
-UNIQUE_COLUMNS = {GEAR_ITEMS: ("owner_id", "code"), RSVPS: ("club_event_id", "user_id")}
+UNIQUE_COLUMNS = {GEAR_ITEMS: ("code", "owner_id"), RSVPS: ("club_event_id", "user_id")}
 
 
 def find_duplicates(batch: RecordBatch, table: SyncedTable, rows: list[Row]) -> list[Row]:
