@@ -10,7 +10,11 @@ from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 from rostrum.api import API_TITLE, API_VERSION, router
 from rostrum.core.async_reader import AsyncReader
 from rostrum.core.body_limit import BodyLimitMiddleware
-from rostrum.core.database import create_database_engine, tune_for_index_lookups
+from rostrum.core.database import (
+    INDEX_LOOKUP_SETTINGS,
+    add_connection_settings,
+    create_database_engine,
+)
 from rostrum.core.error_handlers import add_error_handlers
 from rostrum.core.https_only import HttpsOnlyMiddleware
 from rostrum.core.mail import MailSender, SmtpMailSender
@@ -28,7 +32,7 @@ GC_ALLOCATION_THRESHOLD = 50_000
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app.state.engine = create_database_engine(app.state.settings.database_url)
-    tune_for_index_lookups(app.state.engine)
+    add_connection_settings(app.state.engine, **INDEX_LOOKUP_SETTINGS)
     app.state.reader = AsyncReader(app.state.engine.url)
     app.state.broker = EventBroker(app.state.engine.url)
     async with app.state.broker.run_listener():
