@@ -103,7 +103,10 @@ def remove_member(session: Session, *, club_id: UUID, user_id: UUID, admin_id: U
 
 
 def leave_club(session: Session, *, club_id: UUID, user_id: UUID, keep_club: bool) -> None:
-    """End the user's membership, if any. The only member deletes the club, unless `keep_club`."""
+    """End the user's membership, if any. A club is deleted with its only member.
+
+    With `keep_club`, the only member gets a ConflictError instead.
+    """
     batch = lock_club(session, club_id=club_id, user_id=user_id)
     membership = find_membership(batch, club_id=club_id, user_id=user_id)
     if membership is None:

@@ -1,4 +1,4 @@
-"""Writes many rows with one statement. A column that a row lacks becomes NULL.
+"""Writes many rows with one statement. A column that a row lacks is treated as None.
 
 Each column's values are one parameter, which PostgreSQL parses faster than an object per row.
 """
@@ -35,7 +35,7 @@ from rostrum.core.query_pipeline import send_statement
 Rows = Sequence[Mapping[str, Any]]
 
 
-def holds_text(column: Column[Any]) -> bool:
+def requires_json_encoding(column: Column[Any]) -> bool:
     """Text is sent as a JSON array, because an array literal has other escapes."""
     return isinstance(column.type, Text | JSONB | ARRAY)
 
@@ -51,14 +51,16 @@ def bind_columns(table: Table, rows: Rows) -> dict[str, str]:
         # `column.name` is a subclass of str, which is a slower dict key.
         name = str(column.name)
         values = [row.get(name) for row in rows]
-        text = to_json(values).decode() if holds_text(column) else format_array_literal(values)
-        parameters[f"{name}_values"] = text
+        if requires_json_encoding(column):
+            parameters[f"{name}_values"] = to_json(values).decode()
+        else:
+            parameters[f"{name}_values"] = format_array_literal(values)
     return parameters
 
 
 def expand_parameter(column: Column[Any]) -> ColumnElement[Any]:
     parameter = bindparam(f"{column.name}_values", type_=Text)
-    if holds_text(column):
+    if requires_json_encoding(column):
         return func.json_array_elements_text(cast(parameter, JSON))
     return func.unnest(cast(parameter, ARRAY(column.type)))
 
@@ -74,9 +76,10 @@ def convert_element(element: ColumnElement[Any], column: Column[Any]) -> ColumnE
 def build_source_query(table: Table) -> Query:
     """Return a query that yields the rows passed to `bind_columns`."""
     columns = list_written_columns(table)
-    elements = select(*(expand_parameter(item).label(item.name) for item in columns)).subquery()
+    arrays = (expand_parameter(column).label(column.name) for column in columns)
+    elements = select(*arrays).subquery().c
     return select(
-        *(convert_element(elements.c[item.name], item).label(item.name) for item in columns)
+        *(convert_element(elements[column.name], column).label(column.name) for column in columns)
     )
 
 

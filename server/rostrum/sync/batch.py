@@ -94,7 +94,7 @@ class RecordBatch:
         self._unsynced_rows[sql_table].append(row)
 
     def flush_rows(self) -> None:
-        """Write the rows that have changed so far. `flush` must follow."""
+        """Send the writes that are buffered so far. `flush` must follow."""
         cached_tables = [self._tables[table] for table in SYNCED_TABLES if table in self._tables]
         for cached_table in cached_tables:
             cached_table.flush_writes()

@@ -33,10 +33,12 @@ def build_rows_query(table: SyncedTable) -> Query:
 def build_filter_query(table: SyncedTable, column_names: tuple[str, ...]) -> Query:
     """Each column has a parameter of its name, which takes a list of values.
 
-    Only the first column's index is used. Without statistics, PostgreSQL can choose a worse one.
+    `IS TRUE` disables the indexes of all columns but the first, because PostgreSQL can choose a
+    less selective one while a table has no statistics.
     """
     columns = (table.sql_table.c[name] for name in column_names)
-    index_condition, *filters = (
+    index_condition, *other_conditions = (
         column == any_(bindparam(column.name, type_=ARRAY(column.type))) for column in columns
     )
-    return select(table.sql_table).where(index_condition, *(item.is_(True) for item in filters))
+    filters = (condition.is_(True) for condition in other_conditions)
+    return select(table.sql_table).where(index_condition, *filters)

@@ -28,7 +28,7 @@ class CachedTable:
         self._rows: dict[int, Row | None] = {}
         self._stored_keys: set[int] = set()
         self._written_rows: dict[int, Row] = {}
-        self._deleted_rows: dict[int, Row] = {}
+        self._deleted_ids: list[UUID] = []
         self._tombstones: set[tuple[str, int]] = set()
         self._indexes: dict[tuple[str, ...], RowIndex] = {}
         self._pending_lookups: list[tuple[list[UUID], PendingRows, PendingRows]] = []
@@ -67,7 +67,8 @@ class CachedTable:
         return (scope_id, record_id.int) in self._tombstones
 
     def cache_tombstones(self, tombstones: list[Row]) -> None:
-        self._tombstones.update((item["scope_id"], item["record_id"].int) for item in tombstones)
+        for tombstone in tombstones:
+            self._tombstones.add((tombstone["scope_id"], tombstone["record_id"].int))
 
     def write_row(self, row: Row) -> None:
         key = row["id"].int
@@ -75,9 +76,8 @@ class CachedTable:
         self._written_rows[key] = row
 
     def delete_row(self, row: Row) -> None:
-        key = row["id"].int
-        self._replace_row(key, None)
-        self._deleted_rows[key] = row
+        self._replace_row(row["id"].int, None)
+        self._deleted_ids.append(row["id"])
 
     def flush_writes(self) -> None:
         rows, self._written_rows = self._written_rows, {}
@@ -87,11 +87,11 @@ class CachedTable:
         self._stored_keys.update(rows)
 
     def flush_deletes(self) -> None:
-        rows, self._deleted_rows = self._deleted_rows, {}
         # An id that was deleted in one scope can have been inserted in another.
-        deleted_keys = [key for key in rows if self._rows[key] is None]
-        delete_rows(self._session, self._table.sql_table, [rows[key]["id"] for key in deleted_keys])
-        self._stored_keys.difference_update(deleted_keys)
+        record_ids = [record_id for record_id in self._deleted_ids if not self._rows[record_id.int]]
+        delete_rows(self._session, self._table.sql_table, record_ids)
+        self._stored_keys.difference_update(record_id.int for record_id in record_ids)
+        self._deleted_ids.clear()
 
     def _receive_lookups(self) -> None:
         for record_ids, rows, tombstones in self._pending_lookups:

@@ -62,6 +62,7 @@ class ChangeProcessor:
             if table in UNIQUE_COLUMNS:
                 new_rows = [insert.values for insert in filter_changes(changes, table, "insert")]
                 updated_rows = self._list_writable_rows(filter_changes(changes, table, "update"))
+                # The batch caches the result.
                 find_duplicates(self.batch, table, new_rows + updated_rows)
 
     def apply_change(self, change: Change) -> Status:

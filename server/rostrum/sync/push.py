@@ -11,7 +11,8 @@ from rostrum.sync.change_processor import ChangeProcessor
 from rostrum.sync.changes import Change, parse_change
 from rostrum.sync.schemas import ChangeResult, PendingChange, PushResponse
 
-# Python parses the first chunk of changes while PostgreSQL looks up the rows of the whole push.
+# This many changes are parsed before they are applied. Parsing the first chunk takes about as long
+# as PostgreSQL needs to look up the rows of the whole push.
 CHUNK_SIZE = 200
 # PostgreSQL writes the rows of this many changes while Python applies the next ones.
 CHANGES_PER_WRITE = 100
@@ -34,12 +35,12 @@ def process_changes(
             results_by_index[index] = build_rejection(pending_change["id"], error)
 
     processor.load_related_rows(changes_by_index.values())
-    for index, change in changes_by_index.items():
+    for change_count, (index, change) in enumerate(changes_by_index.items(), start=1):
         try:
             results_by_index[index] = {"id": change.id, "status": processor.apply_change(change)}
         except RostrumError as error:
             results_by_index[index] = build_rejection(change.id, error)
-        if (index + 1) % CHANGES_PER_WRITE == 0:
+        if change_count % CHANGES_PER_WRITE == 0:
             processor.batch.flush_rows()
     return [results_by_index[index] for index in range(len(pending_changes))]
 

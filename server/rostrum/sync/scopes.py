@@ -65,4 +65,6 @@ def get_reader_ids(session: Session, *, scope_id: str) -> list[UUID]:
     if kind == "user":
         return [owner_id]
     members = send_statement(session, MEMBERS_QUERY, {"club_id": owner_id})
-    return [item["user_id"] for item in members if kind == "club" or item["role"] in LEDGER_ROLES]
+    return [
+        member["user_id"] for member in members if kind == "club" or member["role"] in LEDGER_ROLES
+    ]

@@ -9,6 +9,7 @@ from rostrum.sync.declarations import Row, SyncedTable
 from rostrum.sync.tables import CLUB_TASKS, GEAR_ITEMS, MEMBERSHIPS, MESSAGES, RSVPS, USERS
 
 OUTBOX_ENTRIES = Model.metadata.tables["outbox_entries"]
+# A search uses the database index of the first column.
 UNIQUE_COLUMNS = {GEAR_ITEMS: ("code", "owner_id"), RSVPS: ("club_event_id", "user_id")}
 
 

@@ -11,10 +11,11 @@ from tests.support.database import find_tables_containing
 from tests.support.factories import build_change, build_record
 
 
-@pytest.fixture(autouse=True, params=[1, 500], ids=["write_per_change", "one_write"])
-def _set_chunk_size(request, monkeypatch):
-    monkeypatch.setattr(push, "CHUNK_SIZE", request.param)
-    monkeypatch.setattr(push, "CHANGES_PER_WRITE", request.param)
+@pytest.fixture(autouse=True, params=[(1, 1), (500, 1), (500, 500)], ids=str)
+def _set_chunk_and_write_sizes(request, monkeypatch):
+    chunk_size, changes_per_write = request.param
+    monkeypatch.setattr(push, "CHUNK_SIZE", chunk_size)
+    monkeypatch.setattr(push, "CHANGES_PER_WRITE", changes_per_write)
 
 
 def test_results_are_in_the_order_of_the_changes(user):

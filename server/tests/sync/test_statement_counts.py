@@ -1,4 +1,4 @@
-"""The number of a push's statements does not depend on the number of its records."""
+"""Cascades, uniqueness checks and the outbox take no statement per record."""
 
 from unittest.mock import patch
 from uuid import uuid4
