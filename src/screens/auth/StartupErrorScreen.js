@@ -14,14 +14,17 @@ const StartupErrorScreen = () => {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { errorCode } = useSelector(selectAuth);
-  const { runAction } = useAsyncAction(dispatch);
+  const { runAction, errorMessage } = useAsyncAction(dispatch);
   const signInAction = { label: 'Sign in again', onPress: () => runAction(discardCredentials()) };
 
   return (
     <View style={[styles.screen, { borderTopWidth: insets.top }]}>
       <ErrorView
         title="Can't open your records"
-        message="Rostrum couldn't read this phone's storage. Nothing was changed or removed."
+        message={
+          errorMessage ??
+          "Rostrum couldn't read this phone's storage. Nothing was changed or removed."
+        }
         onRetry={() => runAction(restoreSignIn())}
         secondaryAction={errorCode === 'unreadable_credentials' && signInAction}
       />

@@ -51,8 +51,8 @@ const authenticate =
 
     const deviceId = (await storage.getItem(DEVICE_ID_KEY)) ?? system.createId();
     await storage.setItem(DEVICE_ID_KEY, deviceId);
-    // A refused token grants nothing, so a failure to remove it must not block the sign-in.
-    await removeRefusedToken(api, user.id).catch(() => {});
+    // Unreadable refused tokens are discarded, because they would block every sign-in.
+    await removeRefusedToken(api, user.id).catch(() => api.saveRefusedTokens({}));
     await api.saveCredentials({ userId: user.id, ...tokens });
     try {
       await userSession.open({ userId: user.id, user, isNewAccount });
