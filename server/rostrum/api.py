@@ -13,7 +13,7 @@ from rostrum.notifications.router import router as notifications_router
 from rostrum.sync.router import router as sync_router
 
 API_TITLE = "Rostrum API"
-API_VERSION = "1.0.1"
+API_VERSION = "1.0.2"
 
 router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
 # Routes are matched in order, and most requests are for sync.
