@@ -145,6 +145,7 @@ test('keeps the club when the others go while Leave club is open', async ({
   await club.setRole(member, 'admin');
   const page = await openClub(account, 'Members');
   await chooseMenuItem(page, 'Leave club');
+  await page.getByText('Leave Valley RC Club?').waitFor();
   await club.removeMember(member);
   await expect(page.getByText(member.user.displayName)).toHaveCount(0);
 

@@ -79,6 +79,18 @@ test('members', async ({ account, member, club, createAccount, openClub }) => {
   await captureAfterPress(page, 'Leave club', 'club-leave');
 });
 
+test('leaving after the others have gone', async ({ account, member, club, openClub }) => {
+  await club.setRole(member, 'admin');
+  const page = await openClub(account, 'Members');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Leave club');
+  await page.getByText('Leave Valley RC Club?').waitFor();
+  await club.removeMember(member);
+  await pressButton(page, 'Leave club');
+  await page.getByText("You're the only member now").waitFor();
+  await captureScreen(page, 'club-leave-refused');
+});
+
 test('calendar', async ({ account, member, club, openClub }) => {
   const events = [];
   for (const [title, place, startDay, endDay] of [
